@@ -1,0 +1,57 @@
+const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
+const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
+// U+200C and U+200D are absent because Persian words and emoji sequences need them.
+const INVISIBLE_CHARACTERS = /(?![\n\t])\p{Cc}|[\u200B\u2060\uFEFF]/gu;
+// With the `u` flag only an unpaired surrogate matches, and UTF-8 cannot encode one.
+const UNPAIRED_SURROGATES = /\p{Cs}/gu;
+
+/** Returns typed or pasted multi-line text in the form that is stored and sent. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(LINE_BREAKS, '\n')
+    .replace(NO_BREAK_SPACES, ' ')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(UNPAIRED_SURROGATES, '')
+    .trim();
+}
+
+/** Normalizes a single-line value such as a title or a name. */
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+export function normalizeEmail(email: string): string {
+  return normalizeText(email).toLowerCase();
+}
+
+/** Counts code points after normalization, as the server does. */
+export function countCharacters(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+/** Shortens `text` to `maxLength` code points, the ellipsis included. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns the first letters of the first and the last word of `name`. */
+export function getInitials(name: string): string {
+  const words = normalizeLine(name).split(/[ ._]/).filter(Boolean);
+  const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
+  return outerWords
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
+
+/** Returns the assignee's name, or the local part of the address when no name was entered. */
+export function getAssigneeName(assignee: { name?: string | null; email: string }): string {
+  return assignee.name || assignee.email.slice(0, assignee.email.lastIndexOf('@'));
+}
