@@ -1,0 +1,45 @@
+from asyncio import Semaphore
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from teian.api import create_api
+from teian.database import create_database_engine, create_session_factory
+from teian.scheduler import create_scheduler
+from teian.settings import Settings
+
+MAX_BODY_BYTES = 1024 * 1024
+
+
+@asynccontextmanager
+async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = create_scheduler(app.state.session_factory, app.state.settings)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_api(lifespan=run_scheduler)
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.session_semaphore = Semaphore(settings.database_pool_size)
+
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    # Higher levels double the time of a first load and barely shrink it.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Date", "Retry-After"],
+    )
+    return app
