@@ -29,6 +29,7 @@ class ErrorCode(StrEnum):
     PARTICIPANT_HAS_IDEAS = auto()
     COLOR_TAKEN = auto()
     IDEA_LIMIT_REACHED = auto()
+    REPORT_COMPLETE = auto()
 
     INVALID_TRANSITION = auto()
     NOT_ACKNOWLEDGED = auto()

@@ -6,6 +6,7 @@ from pydantic import (
     BeforeValidator,
     Field,
     NonNegativeFloat,
+    PositiveFloat,
     PositiveInt,
     SecretStr,
 )
@@ -46,7 +47,8 @@ class Settings(DatabaseSettings):
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
-    smtp_password: SecretStr | None = None
+    smtp_password: SecretStr = SecretStr("")
+    smtp_timeout_seconds: PositiveFloat = 20
     email_from: str
     email_retry_delays_seconds: Annotated[list[NonNegativeFloat], NoDecode, COMMA_SEPARATED] = [
         60,
@@ -60,6 +62,7 @@ class Settings(DatabaseSettings):
     sign_up_limit: PositiveInt = 30
     daily_email_limit: PositiveInt = 200
     unverified_daily_email_limit: PositiveInt = 50
+    link_submission_limit: PositiveInt = 600
 
 
 async def get_settings(request: Request) -> Settings:
