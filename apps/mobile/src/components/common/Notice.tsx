@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { tones, type Tone } from '@/theme/colors';
+import { radii, spacing } from '@/theme/layout';
+import { useTheme } from '@/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({ tone, icon, message, style }: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+  return (
+    <View
+      accessible
+      role={isError ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} color={foreground} />
+      <Text variant="bodySmall" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1 },
+});

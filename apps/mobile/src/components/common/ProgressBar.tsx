@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { radii } from '@/theme/layout';
+import { useTheme } from '@/theme/useTheme';
+
+interface ProgressBarProps {
+  value: number;
+  max: number;
+  label: string;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ProgressBar({
+  value,
+  max,
+  label,
+  color = 'primary',
+  style,
+}: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percentage = max > 0 ? Math.min(value / max, 1) * 100 : 0;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      style={[styles.bar, { backgroundColor: colors.muted }, style]}
+    >
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: radii.pill },
+});
