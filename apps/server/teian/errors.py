@@ -34,8 +34,8 @@ class ErrorCode(StrEnum):
     INVALID_TRANSITION = auto()
     NOT_ACKNOWLEDGED = auto()
     COMMENT_REQUIRED = auto()
-    REMINDER_TOO_SOON = auto()
-    REMINDER_NOT_NEEDED = auto()
+    REMINDER_ALREADY_SENT = auto()
+    NOTHING_TO_REMIND = auto()
 
 
 class ApiError(Exception):

@@ -1,6 +1,7 @@
 """The base class and the field types that the schemas of every domain share."""
 
 import re
+from datetime import date
 from typing import Annotated, TypeVar
 
 from email_validator import validate_email
@@ -17,6 +18,7 @@ LINE_BREAK = re.compile(r"\r\n|[\r\v\f\x85\u2028\u2029]")
 # Includes NUL, which PostgreSQL cannot store.
 CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
 LINE_BREAKS_AND_TABS = re.compile(r"[\n\t]+")
+SUPPORTED_YEARS = range(1900, 3000)
 
 
 class ApiSchema(BaseModel):
@@ -45,6 +47,12 @@ def normalize_email_address(address: str) -> str:
     return validate_email(address, check_deliverability=False).normalized.lower()
 
 
+def check_year(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
+    return value
+
+
 # These follow the length constraint in `Annotated`, so that it applies to the normalized text.
 SINGLE_LINE = BeforeValidator(normalize_single_line_text)
 MULTILINE = BeforeValidator(normalize_multiline_text)
@@ -52,6 +60,7 @@ MULTILINE = BeforeValidator(normalize_multiline_text)
 Title = Annotated[str, Field(min_length=1, max_length=120), SINGLE_LINE]
 PersonName = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE]
 OptionalPersonName = Annotated[str, Field(max_length=60), SINGLE_LINE]
+CalendarDate = Annotated[date, AfterValidator(check_year)]
 HexColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$"), AfterValidator(str.upper)]
 EmailAddress = Annotated[
     str,

@@ -1,0 +1,94 @@
+import os
+from pathlib import Path
+from uuid import uuid4
+
+import psycopg
+import pytest
+from alembic import command
+from alembic.config import Config
+from fastapi.testclient import TestClient
+from sqlalchemy import make_url, text
+
+from teian.database import Base
+from teian.main import create_app
+from teian.settings import DatabaseSettings, Settings
+
+SERVER_URL = os.environ.get(
+    "TEST_DATABASE_URL", "postgresql://postgres:postgres@127.0.0.1:5432/postgres"
+)
+
+
+def execute_on_server(statement):
+    with psycopg.connect(SERVER_URL, autocommit=True) as connection:
+        connection.execute(statement)
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    database_name = f"teian_test_{uuid4().hex}"
+    execute_on_server(f"CREATE DATABASE {database_name}")
+    execute_on_server(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
+    yield make_url(SERVER_URL).set(database=database_name).render_as_string(hide_password=False)
+    execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@pytest.fixture(scope="session")
+def alembic_config(database_url):
+    return Config(
+        Path(__file__).parents[1] / "alembic.ini",
+        attributes={"settings": DatabaseSettings(database_url=database_url)},
+    )
+
+
+@pytest.fixture(scope="session")
+def default_settings(database_url):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-with-at-least-32-characters",
+        public_url="https://teian.example.com",
+        smtp_host="127.0.0.1",
+        smtp_security="none",
+        email_from="Teian <teian@example.com>",
+        bcrypt_cost=4,
+    )
+
+
+@pytest.fixture
+def settings(default_settings):
+    """A copy for one test. Assigning to a field takes effect on the next request."""
+    return default_settings.model_copy()
+
+
+@pytest.fixture(scope="session")
+def shared_app(default_settings, alembic_config):
+    command.upgrade(alembic_config, "head")
+    app = create_app(default_settings)
+    yield app
+    app.state.engine.dispose()
+
+
+@pytest.fixture
+def app(shared_app, settings):
+    """The application on an empty database. Its scheduler is not running."""
+    shared_app.state.settings = settings
+    yield shared_app
+    with shared_app.state.engine.begin() as connection:
+        table_names = [table.name for table in reversed(Base.metadata.sorted_tables)]
+        connection.execute(text(";".join(f"DELETE FROM {name}" for name in table_names)))
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def session(session_factory):
+    """Call commit() before a request reads its writes, and expire_all() to read a request's."""
+    with session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return TestClient(app)
