@@ -2,7 +2,7 @@
 
 import re
 from datetime import date
-from typing import Annotated, TypeVar
+from typing import Annotated, TypeAlias, TypeVar
 
 from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
@@ -71,4 +71,4 @@ EmailAddress = Annotated[
 
 ValueT = TypeVar("ValueT")
 # A PATCH field that cannot be cleared: None means that the request omitted it.
-Omittable = ValueT | SkipJsonSchema[None]
+Omittable: TypeAlias = ValueT | SkipJsonSchema[None]

@@ -34,7 +34,9 @@ NEW_KEY = (
     .returning(IdempotencyKey.key)
     .cte()
 )
-INCREMENT_REVISION_AND_RECORD_KEY = select(NEW_REVISION.c.latest_revision, ~exists(NEW_KEY.select()))
+INCREMENT_REVISION_AND_RECORD_KEY = select(
+    NEW_REVISION.c.latest_revision, ~exists(NEW_KEY.select())
+)
 
 
 @dataclass(frozen=True)
