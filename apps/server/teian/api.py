@@ -3,7 +3,11 @@ from fastapi.routing import APIRoute
 from starlette.types import Lifespan
 
 from teian import health
+from teian.auth.account_router import router as account_router
+from teian.auth.router import router as auth_router
+from teian.awards.router import router as awards_router
 from teian.error_handlers import ErrorResponse, register_error_handlers
+from teian.quiz.router import router as quiz_router
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -23,4 +27,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     register_error_handlers(app)
     app.include_router(health.router)
+    app.include_router(auth_router)
+    app.include_router(account_router)
+    app.include_router(quiz_router)
+    app.include_router(awards_router)
     return app

@@ -2,6 +2,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from teian.auth.cleanup import delete_expired_auth_rows
 from teian.database import SessionFactory
 from teian.settings import Settings
 
@@ -11,4 +12,5 @@ def create_scheduler(session_factory: SessionFactory, settings: Settings) -> Bac
     scheduler = BackgroundScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
+    scheduler.add_job(delete_expired_auth_rows, "interval", hours=1, args=[session_factory])
     return scheduler

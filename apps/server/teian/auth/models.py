@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum, auto
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey
@@ -40,8 +40,8 @@ class AuthSession(Base):
 
 
 class CodePurpose(StrEnum):
-    VERIFICATION = auto()
-    RESET = auto()
+    VERIFICATION = "verification"
+    RESET = "reset"
 
 
 class EmailCode(Base):
