@@ -1,0 +1,24 @@
+import { createContext, useContext } from 'react';
+import type { PanGesture } from 'react-native-gesture-handler';
+
+import type { ActiveDrag, DragRegistry, DragValues } from './types';
+
+export interface DragContextValue {
+  values: DragValues;
+  registry: DragRegistry;
+  panGesture: PanGesture;
+  /** A worklet. */
+  liftRow: (listId: string, itemId: string) => void;
+  activeDrag: ActiveDrag | null;
+  finishedDragCount: number;
+}
+
+export const DragContext = createContext<DragContextValue | null>(null);
+
+export function useDragContext(): DragContextValue {
+  const context = useContext(DragContext);
+  if (context === null) {
+    throw new Error('useDragContext requires a DragProvider ancestor');
+  }
+  return context;
+}

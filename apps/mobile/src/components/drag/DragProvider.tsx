@@ -1,0 +1,94 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { DragContext } from './DragContext';
+import { DragOverlay } from './DragOverlay';
+import { playLiftHaptic } from './haptics';
+import { measureDrag } from './measureDrag';
+import type { ActiveDrag, DragRegistry, Drop } from './types';
+import { useDragGesture } from './useDragGesture';
+
+interface DragProviderProps {
+  /** Whether another list accepts the item. It must keep its identity between renders. */
+  canDrop?: (itemId: string, toListId: string) => boolean;
+  /**
+   * Called for a refused list too, so that the caller can say why. The row waits in its gap until
+   * the promise resolves, and returns to its source on false.
+   */
+  onDrop: (drop: Drop) => Promise<boolean>;
+  children: ReactNode;
+}
+
+function allowEveryDrop(): boolean {
+  return true;
+}
+
+export function DragProvider({
+  canDrop = allowEveryDrop,
+  onDrop,
+  children,
+}: DragProviderProps): ReactElement {
+  const containerRef = useRef<View>(null);
+  const [registry] = useState<DragRegistry>(() => ({
+    lists: new Map(),
+    targets: new Map(),
+    pagers: new Set(),
+  }));
+  const [activeDrag, setActiveDrag] = useState<ActiveDrag | null>(null);
+  const [finishedDragCount, setFinishedDragCount] = useState(0);
+
+  const finishDrag = useCallback(() => {
+    setActiveDrag(null);
+    setFinishedDragCount((count) => count + 1);
+  }, []);
+
+  const startDrag = useCallback(
+    (listId: string, itemId: string) => {
+      playLiftHaptic();
+      void measureDrag({ containerRef, registry, listId, itemId, canDrop }).then((drag) =>
+        drag ? setActiveDrag(drag) : finishDrag(),
+      );
+    },
+    [canDrop, finishDrag, registry],
+  );
+
+  const { values, panGesture, liftRow } = useDragGesture(startDrag);
+
+  // Resetting before the commit that shows the new order would move the rows back for a frame.
+  useEffect(() => {
+    values.gap.set(null);
+    values.hoveredTargetId.set(null);
+    values.phase.set('idle');
+  }, [finishedDragCount, values]);
+
+  const context = useMemo(
+    () => ({ values, registry, panGesture, liftRow, activeDrag, finishedDragCount }),
+    [activeDrag, finishedDragCount, liftRow, panGesture, registry, values],
+  );
+
+  return (
+    <DragContext value={context}>
+      <GestureDetector gesture={panGesture}>
+        <View ref={containerRef} collapsable={false} style={styles.container}>
+          {children}
+          {activeDrag && (
+            <DragOverlay drag={activeDrag} values={values} onDrop={onDrop} onFinish={finishDrag} />
+          )}
+        </View>
+      </GestureDetector>
+    </DragContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

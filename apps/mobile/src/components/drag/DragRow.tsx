@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useDragContext } from './DragContext';
+import { DragShift } from './DragShift';
+
+const LIFT_DELAY_MS = 300;
+
+interface DragRowProps {
+  listId: string;
+  itemId: string;
+  index: number;
+  rowGap: number;
+  children: ReactNode;
+}
+
+export function DragRow({ listId, itemId, index, rowGap, children }: DragRowProps): ReactElement {
+  const { panGesture, liftRow, activeDrag } = useDragContext();
+
+  const liftGesture = useMemo(
+    () =>
+      Gesture.LongPress()
+        .minDuration(LIFT_DELAY_MS)
+        .simultaneousWithExternalGesture(panGesture)
+        .onStart(() => {
+          'worklet';
+          liftRow(listId, itemId);
+        }),
+    [itemId, liftRow, listId, panGesture],
+  );
+
+  return (
+    <GestureDetector gesture={liftGesture}>
+      <View collapsable={false} style={{ paddingBottom: rowGap }}>
+        {activeDrag?.itemId === itemId ? (
+          <View style={{ height: activeDrag.row.height }} />
+        ) : (
+          <DragShift listId={listId} index={index}>
+            {children}
+          </DragShift>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

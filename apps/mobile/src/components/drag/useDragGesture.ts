@@ -1,0 +1,76 @@
+import { useCallback, useMemo } from 'react';
+import {
+  Gesture,
+  State,
+  type GestureTouchEvent,
+  type PanGesture,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Gap } from './geometry';
+import type { DragValues, TouchPhase } from './types';
+
+interface DragGesture {
+  values: DragValues;
+  panGesture: PanGesture;
+  liftRow: (listId: string, itemId: string) => void;
+}
+
+/**
+ * A row's long press only lifts it. The pan belongs to the container, so the drag survives when
+ * the virtualized list recycles or unmounts that row. `onLift` must keep its identity.
+ */
+export function useDragGesture(onLift: (listId: string, itemId: string) => void): DragGesture {
+  const phase = useSharedValue<TouchPhase>('idle');
+  const pointer = useSharedValue({ x: 0, y: 0 });
+  const liftPointer = useSharedValue({ x: 0, y: 0 });
+  const gap = useSharedValue<Gap | null>(null);
+  const hoveredTargetId = useSharedValue<string | null>(null);
+
+  const liftRow = useCallback(
+    (listId: string, itemId: string) => {
+      'worklet';
+      if (phase.get() === 'idle') {
+        phase.set('held');
+        liftPointer.set(pointer.get());
+        scheduleOnRN(onLift, listId, itemId);
+      }
+    },
+    [liftPointer, onLift, phase, pointer],
+  );
+
+  const panGesture = useMemo(() => {
+    function trackPointer({ allTouches: [touch] }: GestureTouchEvent): void {
+      'worklet';
+      if (touch) {
+        pointer.set({ x: touch.x, y: touch.y });
+      }
+    }
+
+    return Gesture.Pan()
+      .manualActivation(true)
+      .maxPointers(1)
+      .onTouchesDown(trackPointer)
+      .onTouchesMove((event, stateManager) => {
+        'worklet';
+        trackPointer(event);
+        if (phase.get() === 'held' && event.state !== State.ACTIVE) {
+          stateManager.activate();
+        }
+      })
+      .onFinalize((_event, isSuccess) => {
+        'worklet';
+        if (phase.get() === 'held') {
+          phase.set(isSuccess ? 'released' : 'cancelled');
+        }
+      });
+  }, [phase, pointer]);
+
+  const values = useMemo(
+    () => ({ phase, pointer, liftPointer, gap, hoveredTargetId }),
+    [gap, hoveredTargetId, liftPointer, phase, pointer],
+  );
+
+  return { values, panGesture, liftRow };
+}

@@ -1,0 +1,106 @@
+import { useMemo } from 'react';
+import {
+  type SharedValue,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { type Gap, getRevealingPageOffset, getSourceGap, type Point } from './geometry';
+import type { ActiveDrag, Destination, DragValues } from './types';
+
+const LANDING_SPRING = { duration: 220, dampingRatio: 0.85 };
+const LANDING_TIMING = { duration: 180 };
+
+export interface OverlayMotion {
+  x: SharedValue<number>;
+  y: SharedValue<number>;
+  /** 1 while the row is tilted and casts a shadow, 0 once it lies flat. */
+  elevation: SharedValue<number>;
+  /** 1 once the row has shrunk into a drop target. */
+  collapse: SharedValue<number>;
+}
+
+interface Landing {
+  motion: OverlayMotion;
+  landAtDestination: (destination: Destination) => Promise<void>;
+  returnToSource: () => Promise<void>;
+}
+
+function springTo(value: SharedValue<number>, toValue: number): Promise<void> {
+  return new Promise((resolve) => {
+    const resolveSpring = (): void => resolve();
+    value.set(
+      withSpring(toValue, LANDING_SPRING, () => {
+        'worklet';
+        scheduleOnRN(resolveSpring);
+      }),
+    );
+  });
+}
+
+/** Animates the released row. Each promise resolves when its animation ends. */
+export function useLanding({ layout, row }: ActiveDrag, values: DragValues): Landing {
+  const isReducedMotion = useReducedMotion();
+  const x = useSharedValue(layout.origin.x);
+  const y = useSharedValue(layout.origin.y);
+  const elevation = useSharedValue(0);
+  const collapse = useSharedValue(0);
+
+  return useMemo(() => {
+    const { lists, targets, pager, source } = layout;
+    const animated = !isReducedMotion;
+
+    async function animateTo(point: Point, toCollapse: number): Promise<void> {
+      collapse.set(withTiming(toCollapse, LANDING_TIMING));
+      elevation.set(withTiming(0, LANDING_TIMING));
+      await Promise.all([springTo(x, point.x), springTo(y, point.y)]);
+    }
+
+    async function landInGap(gap: Gap, toScrollOffset?: number): Promise<void> {
+      const list = lists.find(({ listId }) => listId === gap.listId);
+      if (!list) {
+        return;
+      }
+      const scrollOffset = toScrollOffset ?? list.scrollOffset.get();
+      list.scrollRef.current?.scrollTo({ y: scrollOffset, animated });
+      const pageOffset = pager
+        ? getRevealingPageOffset(pager.pageOffsets, pager.rect, pager.scrollOffset.get(), list.rect)
+        : 0;
+      pager?.scrollRef.current?.scrollTo({ x: pageOffset, animated });
+      values.gap.set(gap);
+      await animateTo(
+        {
+          x: list.rect.x - pageOffset + (list.rect.width - row.width) / 2,
+          y: list.rect.y + gap.top - scrollOffset,
+        },
+        0,
+      );
+    }
+
+    async function landOnTarget(targetId: string): Promise<void> {
+      const rect = targets.find(({ listId }) => listId === targetId)?.rect;
+      if (!rect) {
+        return;
+      }
+      // A gap after the last row of the target's list closes the source row and moves no other.
+      values.gap.set({ listId: targetId, index: Infinity, top: 0 });
+      await animateTo(
+        { x: rect.x + (rect.width - row.width) / 2, y: rect.y + (rect.height - row.height) / 2 },
+        1,
+      );
+    }
+
+    return {
+      motion: { x, y, elevation, collapse },
+      landAtDestination: ({ listId, gap }) => (gap ? landInGap(gap) : landOnTarget(listId)),
+      returnToSource: () => {
+        values.hoveredTargetId.set(null);
+        const sourceList = lists.find(({ listId }) => listId === source.listId);
+        return landInGap(getSourceGap(source), sourceList?.liftScrollOffset);
+      },
+    };
+  }, [collapse, elevation, isReducedMotion, layout, row, values, x, y]);
+}
