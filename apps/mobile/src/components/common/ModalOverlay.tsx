@@ -6,6 +6,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import { useTheme } from '@/theme/useTheme';
 
+import { ToastHost } from './ToastHost';
+
 interface ModalOverlayProps {
   label: string;
   onClose: () => void;
@@ -38,6 +40,7 @@ export function ModalOverlay({ label, onClose, children }: ModalOverlayProps): R
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
         </Animated.View>
         {children}
+        <ToastHost edge="top" />
       </GestureHandlerRootView>
     </Modal>
   );

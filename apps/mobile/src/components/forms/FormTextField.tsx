@@ -8,8 +8,10 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

@@ -1,0 +1,48 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+import { AndroidDatePicker } from './AndroidDatePicker';
+import type { DeviceServices } from './DeviceServices';
+import { IosDatePicker } from './IosDatePicker';
+
+const TOKEN_KEY = 'session-token';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+// iOS takes its margins from here and ignores `@page`; Android does the opposite.
+const PAGE_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+export const nativeDeviceServices: DeviceServices = {
+  tokenStorage: {
+    getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+    deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  },
+
+  DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+
+  async createPdf({ html, fileName }) {
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_SIZE_POINTS,
+      margins: PAGE_MARGINS_POINTS,
+      // Android would otherwise scale the document by the phone's font size.
+      textZoom: 100,
+    });
+    // expo-print names its file with a UUID, which is the name that recipients would see.
+    const namedFile = new File(Paths.cache, fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    return namedFile.uri;
+  },
+
+  sharePdf: ({ uri, title }) =>
+    shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title }),
+
+  async shareLink({ url, title }) {
+    // Android ignores `url`, and iOS would share the link twice if `message` held it too.
+    const content = Platform.OS === 'ios' ? { url } : { message: url, title };
+    await Share.share(content, { dialogTitle: title, subject: title });
+  },
+};
