@@ -4,6 +4,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from teian.auth.cleanup import delete_expired_auth_rows
 from teian.database import SessionFactory
+from teian.emails.worker import schedule_email_jobs
 from teian.settings import Settings
 
 
@@ -13,4 +14,5 @@ def create_scheduler(session_factory: SessionFactory, settings: Settings) -> Bac
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
     scheduler.add_job(delete_expired_auth_rows, "interval", hours=1, args=[session_factory])
+    schedule_email_jobs(scheduler, session_factory, settings)
     return scheduler

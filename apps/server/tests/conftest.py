@@ -12,6 +12,7 @@ from sqlalchemy import make_url, text
 from teian.database import Base
 from teian.main import create_app
 from teian.settings import DatabaseSettings, Settings
+from tests.smtp_server import run_smtp_server
 
 SERVER_URL = os.environ.get(
     "TEST_DATABASE_URL", "postgresql://postgres:postgres@127.0.0.1:5432/postgres"
@@ -92,3 +93,10 @@ def session(session_factory):
 @pytest.fixture
 def anonymous_client(app):
     return TestClient(app)
+
+
+@pytest.fixture
+def smtp_server(settings):
+    with run_smtp_server() as server:
+        settings.smtp_port = server.port
+        yield server

@@ -24,7 +24,7 @@ def schedule_code_email(
     with session_factory.begin() as session:
         code = codes.issue_code(session, settings, email, purpose)
     if code is not None:
-        background_tasks.add_task(send_code_email, settings, email, code, purpose.value)
+        background_tasks.add_task(send_code_email, settings, email, code, purpose)
 
 
 @router.post("/signup", status_code=HTTPStatus.CREATED)

@@ -1,27 +1,25 @@
 """Verification and password reset codes, which are sent once and never stored in clear text."""
 
 import logging
-from typing import Literal
 
+from teian.auth.models import CodePurpose
 from teian.emails.messages import OutgoingEmail
 from teian.emails.smtp import SEND_ERRORS, send_email
 from teian.settings import Settings
 
 logger = logging.getLogger(__name__)
 
-CodePurpose = Literal["verification", "reset"]
-
 SUBJECTS: dict[CodePurpose, str] = {
-    "verification": "Your Teian verification code",
-    "reset": "Your Teian password reset code",
+    CodePurpose.VERIFICATION: "Your Teian verification code",
+    CodePurpose.RESET: "Your Teian password reset code",
 }
 WORDINGS: dict[CodePurpose, dict[str, str]] = {
-    "verification": {
+    CodePurpose.VERIFICATION: {
         "headline": "Confirm your email address",
         "instruction": "Enter this code in Teian to see the action items assigned to you.",
         "footer": "If you didn't ask for this code, you can ignore this email.",
     },
-    "reset": {
+    CodePurpose.RESET: {
         "headline": "Reset your password",
         "instruction": "Enter this code in Teian to choose a new password.",
         "footer": "If you didn't ask for this code, ignore this email. Your password is unchanged.",

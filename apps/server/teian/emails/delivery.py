@@ -1,0 +1,120 @@
+"""One attempt at an email job: claim it, send it with no transaction open, record the result."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from teian.action_items.models import ActionItem
+from teian.auth.models import User
+from teian.clock import get_current_time
+from teian.database import SessionFactory
+from teian.emails.messages import OutgoingEmail
+from teian.emails.models import EmailJob, EmailStatus
+from teian.emails.notifications import compose_job_email
+from teian.emails.queue import refresh_email_status
+from teian.emails.smtp import SEND_ERRORS, send_email
+from teian.rate_limits.service import record_attempt
+from teian.settings import Settings
+from teian.sync.writes import begin_write
+
+logger = logging.getLogger(__name__)
+
+# The SMTP timeout applies to each round trip, and a lease must outlast all of them.
+MAX_SMTP_ROUND_TRIPS = 15
+MAX_ERROR_LENGTH = 500
+DAILY_LIMIT_WINDOW = timedelta(days=1)
+
+
+def claim_due_email_jobs(session: Session, settings: Settings, limit: int) -> list[UUID]:
+    """Lease up to `limit` jobs. If this process dies, they are due again when the lease ends."""
+    now = get_current_time()
+    lease = timedelta(seconds=settings.smtp_timeout_seconds * MAX_SMTP_ROUND_TRIPS)
+    due_jobs = (
+        select(EmailJob.id)
+        .where(EmailJob.status == EmailStatus.QUEUED, EmailJob.next_attempt_at <= now)
+        .order_by(EmailJob.next_attempt_at)
+        .limit(limit)
+        .with_for_update(skip_locked=True)
+        .cte()
+    )
+    claim = (
+        update(EmailJob)
+        .where(EmailJob.id == due_jobs.c.id)
+        .values(next_attempt_at=now + lease, is_delayed=False)
+        .returning(EmailJob.id)
+    )
+    return list(session.scalars(claim))
+
+
+def lock_email_job(session: Session, job_id: UUID) -> EmailJob | None:
+    """Lock the job's owner and advance its item's revision. None means that it was deleted."""
+    owner_id = session.scalar(
+        select(ActionItem.owner_id).join(EmailJob).where(EmailJob.id == job_id)
+    )
+    if owner_id is None:
+        return None
+    write = begin_write(session, owner_id)
+    job = session.get(EmailJob, job_id, with_for_update=True)
+    if job:
+        job.action_item.revision = write.revision
+    return job
+
+
+def consume_daily_limit(session: Session, settings: Settings, owner: User) -> timedelta | None:
+    """Count one email, or return the time until the owner may send again."""
+    is_verified = owner.email_verified_at is not None
+    limit = settings.daily_email_limit if is_verified else settings.unverified_daily_email_limit
+    return record_attempt(session, f"email:{owner.id}", limit, DAILY_LIMIT_WINDOW)
+
+
+def prepare_email(session: Session, settings: Settings, job_id: UUID) -> OutgoingEmail | None:
+    """Return the email to send, or None if the job was deleted or exceeds the daily limit."""
+    job = lock_email_job(session, job_id)
+    if job is None or job.status != EmailStatus.QUEUED:
+        return None
+    if job.attempts == 0:
+        delay = consume_daily_limit(session, settings, job.action_item.owner)
+        if delay is not None:
+            job.is_delayed = True
+            job.next_attempt_at = get_current_time() + delay
+            refresh_email_status(session, job.assignment)
+            return None
+    return compose_job_email(settings, job)
+
+
+def record_result(
+    session: Session, settings: Settings, job_id: UUID, error: Exception | None
+) -> None:
+    job = lock_email_job(session, job_id)
+    if job is None:
+        return
+    now = get_current_time()
+    retry_delays = settings.email_retry_delays_seconds
+    job.attempts += 1
+    job.last_error = repr(error)[:MAX_ERROR_LENGTH] if error else None
+    if error is None:
+        job.status = EmailStatus.SENT
+        job.sent_at = now
+    elif job.attempts <= len(retry_delays):
+        job.next_attempt_at = now + timedelta(seconds=retry_delays[job.attempts - 1])
+    else:
+        job.status = EmailStatus.FAILED
+    refresh_email_status(session, job.assignment)
+
+
+def deliver_email_job(session_factory: SessionFactory, settings: Settings, job_id: UUID) -> None:
+    with session_factory.begin() as session:
+        email = prepare_email(session, settings, job_id)
+    if email is None:
+        return
+    send_error = None
+    try:
+        send_email(settings, email)
+    except SEND_ERRORS as error:
+        logger.warning("Email attempt failed: job_id=%s error=%s", job_id, type(error).__name__)
+        send_error = error
+    with session_factory.begin() as session:
+        record_result(session, settings, job_id, send_error)

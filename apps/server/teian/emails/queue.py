@@ -1,0 +1,121 @@
+"""Changes to the queue of email jobs. The caller holds the lock of the item's owner."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select, update
+from sqlalchemy.orm import Session
+
+from teian.action_items.models import ActionItem, Assignment, Comment
+from teian.action_items.send_back import find_send_back_comment
+from teian.clock import get_current_time
+from teian.emails.models import EmailJob, EmailKind, EmailStatus
+
+
+def enqueue_assignee_emails(
+    session: Session,
+    action_item: ActionItem,
+    assignments: Iterable[Assignment],
+    kind: EmailKind,
+    comment: Comment | None = None,
+) -> None:
+    for assignment in assignments:
+        assignment.last_email_status = EmailStatus.QUEUED
+        assignment.failed_email_job_id = None
+        assignment.is_email_delayed = False
+        session.add(
+            EmailJob(
+                action_item=action_item,
+                assignment=assignment,
+                comment=comment,
+                recipient=assignment.email,
+                kind=kind,
+            )
+        )
+
+
+def enqueue_assigned_emails(
+    session: Session, action_item: ActionItem, assignments: Iterable[Assignment]
+) -> None:
+    enqueue_assignee_emails(session, action_item, assignments, EmailKind.ASSIGNED)
+
+
+def enqueue_sent_back_emails(session: Session, action_item: ActionItem, comment: Comment) -> None:
+    enqueue_assignee_emails(
+        session, action_item, action_item.assignments, EmailKind.SENT_BACK, comment
+    )
+
+
+def enqueue_work_finished_email(
+    session: Session, action_item: ActionItem, assignment: Assignment
+) -> None:
+    session.add(
+        EmailJob(
+            action_item=action_item,
+            assignment=assignment,
+            recipient=action_item.owner.email,
+            kind=EmailKind.WORK_FINISHED,
+        )
+    )
+
+
+def delete_queued_email_jobs(session: Session, action_item: ActionItem) -> None:
+    session.execute(
+        delete(EmailJob).where(
+            EmailJob.action_item_id == action_item.id, EmailJob.status == EmailStatus.QUEUED
+        )
+    )
+
+
+def requeue_unsent_assignments(session: Session, action_item: ActionItem) -> None:
+    unsent_assignments = [
+        assignment
+        for assignment in action_item.assignments
+        if assignment.last_email_status == EmailStatus.QUEUED
+    ]
+    comment = find_send_back_comment(session, action_item)
+    kind = EmailKind.SENT_BACK if comment else EmailKind.ASSIGNED
+    enqueue_assignee_emails(session, action_item, unsent_assignments, kind, comment)
+
+
+def requeue_failed_email_job(session: Session, job: EmailJob) -> None:
+    """Give `job` a new series of attempts. A queued or sent job stays as it is."""
+    if job.status != EmailStatus.FAILED:
+        return
+    job.status = EmailStatus.QUEUED
+    job.attempts = 0
+    job.next_attempt_at = get_current_time()
+    refresh_email_status(session, job.assignment)
+
+
+def release_delayed_email_jobs(session: Session, owner_id: UUID) -> None:
+    """Make the jobs that wait for the daily limit due, after that limit has been raised."""
+    session.execute(
+        update(EmailJob)
+        .where(
+            EmailJob.action_item_id == ActionItem.id,
+            ActionItem.owner_id == owner_id,
+            EmailJob.is_delayed,
+        )
+        .values(next_attempt_at=get_current_time())
+    )
+
+
+def refresh_email_status(session: Session, assignment: Assignment) -> None:
+    """Copy the state of the newest job to `assignment`.
+
+    A work_finished job is addressed to the owner, so it counts only once it needs a resend.
+    """
+    job = session.scalars(
+        select(EmailJob)
+        .where(
+            EmailJob.assignment_id == assignment.id,
+            or_(EmailJob.kind != EmailKind.WORK_FINISHED, EmailJob.status == EmailStatus.FAILED),
+        )
+        .order_by(EmailJob.created_at.desc())
+        .limit(1)
+    ).one()
+    assignment.last_email_status = job.status
+    assignment.last_email_at = job.sent_at
+    assignment.failed_email_job_id = job.id if job.status == EmailStatus.FAILED else None
+    assignment.is_email_delayed = job.is_delayed

@@ -1,0 +1,51 @@
+from dataclasses import replace
+from email import message_from_bytes, policy
+
+import pytest
+
+from teian.emails.codes import compose_code_email
+from teian.emails.messages import serialize_email
+
+EMAIL = compose_code_email("sara@example.com", "12345678", "reset")
+
+
+def serialize_with(**changes):
+    return serialize_email(replace(EMAIL, **changes), "Teian <teian@example.com>")
+
+
+def parse_message(content):
+    return message_from_bytes(content, policy=policy.default)
+
+
+@pytest.mark.parametrize(
+    "subject",
+    [
+        "Fix guard =?utf-8?q?=0A?=Bcc: x@example.com",
+        "Öl → prüfen 检查皮带 فحص الحزام",
+        "🔧" * 120,
+        "word " * 40 + "end",
+        "x" * 200,
+    ],
+)
+def test_subject_arrives_unchanged_and_adds_no_header(subject):
+    content = serialize_with(subject=subject)
+
+    message = parse_message(content)
+    assert [value.strip() for value in message.get_all("Subject")] == [subject]
+    assert message.keys() == parse_message(serialize_with()).keys()
+    assert content.isascii()
+
+
+@pytest.mark.parametrize("separator", ["\r\n", "\n", "\r", "\x00", "\x85", "\u2028"])
+def test_control_character_in_subject_becomes_a_space(separator):
+    message = parse_message(serialize_with(subject=f"Fix guard{separator}Bcc: x@example.com"))
+
+    assert message["Subject"] == "Fix guard Bcc: x@example.com"
+
+
+def test_encoded_word_in_address_is_not_decoded():
+    address = "=?utf-8?q?=0Abcc=3A?=@example.com"
+
+    lines = serialize_with(recipient=address, reply_to=address).decode().split("\r\n")
+
+    assert lines[1:3] == [f"To: {address}", f"Reply-To: {address}"]
