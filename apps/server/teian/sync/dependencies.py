@@ -1,9 +1,12 @@
+from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Query
 
 from teian.auth.dependencies import CurrentUser
+from teian.clock import get_current_time
 from teian.database import DatabaseSession
+from teian.sync.schemas import EditTime, PullQuery, QueuedWrite
 from teian.sync.writes import Write, begin_write
 
 IdempotencyKeyHeader = Annotated[
@@ -24,4 +27,18 @@ def begin_owner_write(
     return begin_write(session, user.id, idempotency_key)
 
 
+async def get_body_edit_time(body: QueuedWrite | None = None) -> datetime:
+    return (body or QueuedWrite()).updated_at
+
+
+async def get_query_edit_time(
+    updated_at: Annotated[EditTime | None, Query(alias="updatedAt")] = None,
+) -> datetime:
+    return updated_at or get_current_time()
+
+
 OwnerWrite = Annotated[Write, Depends(begin_owner_write)]
+PullParameters = Annotated[PullQuery, Query()]
+# For calls whose only input is updatedAt. A DELETE has no body, so it uses the query string.
+BodyEditTime = Annotated[datetime, Depends(get_body_edit_time)]
+QueryEditTime = Annotated[datetime, Depends(get_query_edit_time)]

@@ -1,0 +1,78 @@
+"""Pages of the entities that changed since a revision, in (revision, id) order."""
+
+import json
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from fastapi import Response
+from sqlalchemy import BigInteger, Select, Uuid, bindparam, tuple_
+from sqlalchemy.orm import Session
+
+from teian.auth.models import User
+from teian.errors import ApiError, ErrorCode
+from teian.sync.models import SyncedEntity
+from teian.sync.schemas import PullQuery
+from teian.sync.serialization import build_json_response, join_json_array, select_json
+
+MAX_UUID = UUID(int=2**128 - 1)
+
+
+def select_page(fields: Select[Any], model: type[SyncedEntity]) -> Select[str]:
+    cursor = tuple_(
+        bindparam("after_revision", type_=BigInteger), bindparam("after_id", type_=Uuid)
+    )
+    return select_json(
+        fields.where(model.owner_id == bindparam("owner_id"))
+        .where(tuple_(model.revision, model.id) > cursor)
+        .order_by(model.revision, model.id)
+        .limit(bindparam("page_size"))
+    )
+
+
+def check_cursor(user: User, since_revision: int) -> None:
+    """A cursor above latest_revision means that the database was restored from a backup."""
+    if since_revision and not user.purged_revision <= since_revision <= user.latest_revision:
+        raise ApiError(
+            HTTPStatus.GONE,
+            ErrorCode.CURSOR_EXPIRED,
+            f"sinceRevision={since_revision} has expired; reload with sinceRevision=0",
+        )
+
+
+def parse_page_start(query: PullQuery) -> tuple[int, UUID]:
+    if query.page_token is None:
+        return query.since_revision, MAX_UUID
+    revision, entity_id = query.page_token.split("-")
+    return int(revision), UUID(entity_id)
+
+
+def build_page_token(last_entity_json: str) -> str:
+    entity = json.loads(last_entity_json)
+    return f"{entity['revision']}-{UUID(entity['id']).hex}"
+
+
+def build_page_response(
+    session: Session, user: User, query: PullQuery, statement: Select[str], page_size: int, **field_parameters: str
+) -> Response:
+    """Answer with one page of `statement`, which comes from select_page.
+
+    `user` was loaded before the page, so every revision up to latest_revision is committed and
+    visible. A later write that the page includes is pulled a second time, which is harmless.
+    """
+    check_cursor(user, query.since_revision)
+    after_revision, after_id = parse_page_start(query)
+    parameters = {
+        "owner_id": user.id,
+        "after_revision": after_revision,
+        "after_id": after_id,
+        "page_size": page_size + 1,
+        **field_parameters,
+    }
+    rows = list(session.scalars(statement, parameters))
+    entities = rows[:page_size]
+    next_page_token = build_page_token(entities[-1]) if len(rows) > page_size else None
+    return build_json_response(
+        f'{{"revision":{user.latest_revision},"nextPageToken":{json.dumps(next_page_token)},'
+        f'"items":{join_json_array(entities)}}}'
+    )

@@ -1,0 +1,46 @@
+"""PostgreSQL builds the JSON of synced entities, with the fields that their schemas declare.
+
+One query returns an entity with all its children, and Python creates no object per child row.
+"""
+
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import Response
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, cast, func, select
+
+from teian.database import Base
+from teian.schemas import ApiSchema
+
+
+def select_fields(
+    schema: type[ApiSchema], model: type[Base], **computed_fields: SQLColumnExpression[Any]
+) -> Select[Any]:
+    """Select each field of `schema` under its JSON name, by default from `model`'s column."""
+    return select(
+        *(
+            (computed_fields[name] if name in computed_fields else getattr(model, name)).label(
+                field.alias
+            )
+            for name, field in schema.model_fields.items()
+        )
+    )
+
+
+def nest_rows(query: Select[Any], parent: type[Base]) -> ColumnElement[Any]:
+    """Turn a query that refers to `parent` into a column that serializes as an array of objects."""
+    rows = query.correlate(parent).subquery()
+    return func.array(select(rows.table_valued()).scalar_subquery())
+
+
+def select_json(query: Select[Any]) -> Select[str]:
+    """Select each row of `query` as the text of a JSON object."""
+    return select(cast(func.row_to_json(query.subquery().table_valued()), Text))
+
+
+def build_json_response(json_text: str, status_code: int = HTTPStatus.OK) -> Response:
+    return Response(json_text, status_code, media_type="application/json")
+
+
+def join_json_array(json_texts: list[str]) -> str:
+    return f"[{','.join(json_texts)}]"
