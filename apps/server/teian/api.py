@@ -3,11 +3,15 @@ from fastapi.routing import APIRoute
 from starlette.types import Lifespan
 
 from teian import health
+from teian.action_items.assignee_router import router as assignee_router
+from teian.action_items.router import router as action_items_router
 from teian.auth.account_router import router as account_router
 from teian.auth.router import router as auth_router
 from teian.awards.router import router as awards_router
 from teian.error_handlers import ErrorResponse, register_error_handlers
 from teian.quiz.router import router as quiz_router
+from teian.reports.children_router import router as report_children_router
+from teian.reports.router import router as reports_router
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -29,6 +33,11 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(account_router)
+    app.include_router(reports_router)
+    app.include_router(report_children_router)
+    # Precedes action_items_router, whose /{action_item_id} would match /assigned.
+    app.include_router(assignee_router)
+    app.include_router(action_items_router)
     app.include_router(quiz_router)
     app.include_router(awards_router)
     return app

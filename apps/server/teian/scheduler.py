@@ -6,6 +6,7 @@ from teian.auth.cleanup import delete_expired_auth_rows
 from teian.database import SessionFactory
 from teian.emails.worker import schedule_email_jobs
 from teian.settings import Settings
+from teian.sync.purge import purge_deleted_entities, purge_idempotency_keys
 
 
 def create_scheduler(session_factory: SessionFactory, settings: Settings) -> BackgroundScheduler:
@@ -14,5 +15,7 @@ def create_scheduler(session_factory: SessionFactory, settings: Settings) -> Bac
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
     scheduler.add_job(delete_expired_auth_rows, "interval", hours=1, args=[session_factory])
+    scheduler.add_job(purge_deleted_entities, "cron", minute=0, args=[session_factory])
+    scheduler.add_job(purge_idempotency_keys, "cron", minute=0, args=[session_factory])
     schedule_email_jobs(scheduler, session_factory, settings)
     return scheduler

@@ -9,6 +9,9 @@ from alembic.config import Config
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
+from teian.auth.models import User
+from teian.auth.sessions import create_session_token
+from teian.clock import get_current_time
 from teian.database import Base
 from teian.main import create_app
 from teian.settings import DatabaseSettings, Settings
@@ -100,3 +103,30 @@ def smtp_server(settings):
     with run_smtp_server() as server:
         settings.smtp_port = server.port
         yield server
+
+
+@pytest.fixture
+def create_client(app, settings, session_factory):
+    """Return a function that creates a user and a client that is signed in as `client.user`."""
+
+    def create(email=None, *, is_verified=True, display_name="Dana Whitfield"):
+        user = User(
+            email=email or f"{uuid4().hex}@example.com",
+            password_hash="",
+            display_name=display_name,
+            email_verified_at=get_current_time() if is_verified else None,
+        )
+        with session_factory.begin() as session:
+            session.add(user)
+            session.flush()
+            token = create_session_token(session, settings, user.id)
+        client = TestClient(app, headers={"Authorization": f"Bearer {token}"})
+        client.user = user
+        return client
+
+    return create
+
+
+@pytest.fixture
+def client(create_client):
+    return create_client("owner@example.com")

@@ -16,7 +16,9 @@ router = APIRouter(prefix="/action-items", tags=["action items"])
 
 
 @router.get("", response_model=schemas.ActionItemPage)
-def list_action_items(query: PullParameters, session: DatabaseSession, user: CurrentUser) -> Response:
+def list_action_items(
+    query: PullParameters, session: DatabaseSession, user: CurrentUser
+) -> Response:
     return build_action_item_page_response(session, user, query)
 
 
@@ -42,14 +44,18 @@ def update_action_item(
 
 
 @router.delete("/{action_item_id}", response_model=schemas.ActionItem)
-def delete_action_item(action_item_id: UUID, edit_time: QueryEditTime, write: OwnerWrite) -> Response:
+def delete_action_item(
+    action_item_id: UUID, write: OwnerWrite, edit_time: QueryEditTime
+) -> Response:
     if not write.is_replay:
         service.delete_action_item(write, action_item_id, edit_time)
     return build_action_item_response(write.session, write.owner_id, action_item_id)
 
 
 @router.post("/{action_item_id}/restore", response_model=schemas.ActionItem)
-def restore_action_item(action_item_id: UUID, edit_time: BodyEditTime, write: OwnerWrite) -> Response:
+def restore_action_item(
+    action_item_id: UUID, write: OwnerWrite, edit_time: BodyEditTime
+) -> Response:
     if not write.is_replay:
         service.restore_action_item(write, action_item_id, edit_time)
     return build_action_item_response(write.session, write.owner_id, action_item_id)
@@ -57,7 +63,7 @@ def restore_action_item(action_item_id: UUID, edit_time: BodyEditTime, write: Ow
 
 @router.post("/{action_item_id}/acknowledge", response_model=schemas.ActionItem)
 def acknowledge_action_item(
-    action_item_id: UUID, edit_time: BodyEditTime, write: OwnerWrite
+    action_item_id: UUID, write: OwnerWrite, edit_time: BodyEditTime
 ) -> Response:
     if not write.is_replay:
         workflow.acknowledge_action_item(write, action_item_id, edit_time)

@@ -9,7 +9,7 @@ from teian.action_items.service import allocate_card_position, get_action_item
 from teian.action_items.transitions import APPROVE, SEND_BACK, check_transition
 from teian.awards.service import record_done_action_item
 from teian.emails.queue import enqueue_sent_back_emails
-from teian.sync.entities import edit_entity, is_already_created
+from teian.sync.entities import check_id_is_unused, edit_entity, is_already_created
 from teian.sync.writes import Write
 
 
@@ -75,6 +75,7 @@ def move_action_item(write: Write, item_id: UUID, body: MoveCreate) -> None:
         item.completed_at = body.updated_at
         record_done_action_item(write.session, write.owner_id)
     if body.comment:
+        check_id_is_unused(write.session, Comment, body.comment_id)
         comment = insert_comment(write, item, body.comment_id, body.comment, body.updated_at)
         if transition == SEND_BACK:
             send_back(write, item, comment)

@@ -46,7 +46,7 @@ def update_participant(
 
 @router.delete("/participants/{participant_id}", status_code=HTTPStatus.NO_CONTENT)
 def delete_participant(
-    report_id: UUID, participant_id: UUID, edit_time: QueryEditTime, write: OwnerWrite
+    report_id: UUID, participant_id: UUID, write: OwnerWrite, edit_time: QueryEditTime
 ) -> None:
     if not write.is_replay:
         report = get_parent(write, report_id)
@@ -70,6 +70,8 @@ def update_idea(
 
 
 @router.delete("/ideas/{idea_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_idea(report_id: UUID, idea_id: UUID, edit_time: QueryEditTime, write: OwnerWrite) -> None:
+def delete_idea(
+    report_id: UUID, idea_id: UUID, write: OwnerWrite, edit_time: QueryEditTime
+) -> None:
     if not write.is_replay:
         ideas.delete_idea(write, get_parent(write, report_id), idea_id, edit_time)

@@ -47,7 +47,7 @@ def update_report(
 
 @router.delete("/{report_id}", response_model=schemas.Report)
 def delete_report(
-    report_id: UUID, edit_time: QueryEditTime, write: OwnerWrite, settings: AppSettings
+    report_id: UUID, write: OwnerWrite, edit_time: QueryEditTime, settings: AppSettings
 ) -> Response:
     if not write.is_replay:
         service.delete_report(write, report_id, edit_time)
@@ -56,7 +56,7 @@ def delete_report(
 
 @router.post("/{report_id}/complete", response_model=schemas.Report)
 def complete_report(
-    report_id: UUID, edit_time: BodyEditTime, write: OwnerWrite, settings: AppSettings
+    report_id: UUID, write: OwnerWrite, edit_time: BodyEditTime, settings: AppSettings
 ) -> Response:
     if not write.is_replay:
         service.complete_report(write, report_id, edit_time)
@@ -65,7 +65,7 @@ def complete_report(
 
 @router.post("/{report_id}/restore", response_model=schemas.Report)
 def restore_report(
-    report_id: UUID, edit_time: BodyEditTime, write: OwnerWrite, settings: AppSettings
+    report_id: UUID, write: OwnerWrite, edit_time: BodyEditTime, settings: AppSettings
 ) -> Response:
     if not write.is_replay:
         service.restore_report(write, report_id, edit_time)

@@ -66,9 +66,7 @@ def complete_report(write: Write, report_id: UUID, edit_time: datetime) -> None:
     if report.status is ReportStatus.COMPLETE:
         return
     if not write.session.scalar(select(exists().where(Idea.report_id == report.id))):
-        raise ConflictError(
-            ErrorCode.REPORT_NEEDS_IDEA, "status=complete requires at least 1 idea"
-        )
+        raise ConflictError(ErrorCode.REPORT_NEEDS_IDEA, "status=complete requires at least 1 idea")
     edit_entity(write, report, edit_time)
     report.status = ReportStatus.COMPLETE
     close_contribution_link(report)

@@ -16,6 +16,11 @@ from teian.sync.writes import Write, record_edit
 EntityT = TypeVar("EntityT", bound=SyncedEntity)
 
 
+class DuplicateIdError(ConflictError):
+    def __init__(self, model: type[Base], entity_id: UUID) -> None:
+        super().__init__(ErrorCode.DUPLICATE_ID, f"{model.__name__} id={entity_id} is in use")
+
+
 def get_owned_entity(
     write: Write, model: type[EntityT], entity_id: UUID, *, include_deleted: bool = False
 ) -> EntityT:
@@ -37,10 +42,13 @@ def is_already_created(
     if entity is None:
         return False
     if any(getattr(entity, name) != value for name, value in expected_parent.items()):
-        raise ConflictError(
-            ErrorCode.DUPLICATE_ID, f"{model.__name__} id={entity_id} is already in use"
-        )
+        raise DuplicateIdError(model, entity_id)
     return True
+
+
+def check_id_is_unused(session: Session, model: type[Base], entity_id: UUID) -> None:
+    if session.get(model, entity_id):
+        raise DuplicateIdError(model, entity_id)
 
 
 def edit_entity(write: Write, entity: SyncedEntity, edit_time: datetime) -> None:

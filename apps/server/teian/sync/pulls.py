@@ -53,7 +53,12 @@ def build_page_token(last_entity_json: str) -> str:
 
 
 def build_page_response(
-    session: Session, user: User, query: PullQuery, statement: Select[str], page_size: int, **field_parameters: str
+    session: Session,
+    user: User,
+    query: PullQuery,
+    statement: Select[str],
+    page_size: int,
+    **field_parameters: str,
 ) -> Response:
     """Answer with one page of `statement`, which comes from select_page.
 

@@ -17,7 +17,9 @@ SOFT_DELETED_MODELS = (ActionItem, Report)
 
 def purge_deleted_entities(session_factory: SessionFactory) -> None:
     cutoff = get_current_time() - DELETED_ENTITY_RETENTION
-    owners = [select(model.owner_id).where(model.deleted_at < cutoff) for model in SOFT_DELETED_MODELS]
+    owners = [
+        select(model.owner_id).where(model.deleted_at < cutoff) for model in SOFT_DELETED_MODELS
+    ]
     with session_factory() as session:
         owner_ids = session.scalars(union(*owners)).all()
 
