@@ -1,9 +1,10 @@
-const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 // U+200C and U+200D are absent because Persian words and emoji sequences need them.
 const INVISIBLE_CHARACTERS = /(?![\n\t])\p{Cc}|[\u200B\u2060\uFEFF]/gu;
-// With the `u` flag only an unpaired surrogate matches, and UTF-8 cannot encode one.
-const UNPAIRED_SURROGATES = /\p{Cs}/gu;
+// UTF-8 cannot encode an unpaired surrogate. The group captures the pairs, which are kept.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+const OUTER_BLANKS = /^[\s\u200C-\u200F]+|[\s\u200C-\u200F]+$/g;
 
 /** Returns typed or pasted multi-line text in the form that is stored and sent. */
 export function normalizeText(text: string): string {
@@ -11,8 +12,8 @@ export function normalizeText(text: string): string {
     .replace(LINE_BREAKS, '\n')
     .replace(NO_BREAK_SPACES, ' ')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(UNPAIRED_SURROGATES, '')
-    .trim();
+    .replace(SURROGATES, '$1')
+    .replace(OUTER_BLANKS, '');
 }
 
 /** Normalizes a single-line value such as a title or a name. */
@@ -39,16 +40,6 @@ export function truncateText(text: string, maxLength: number): string {
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
-}
-
-/** Returns the first letters of the first and the last word of `name`. */
-export function getInitials(name: string): string {
-  const words = normalizeLine(name).split(/[ ._]/).filter(Boolean);
-  const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
-  return outerWords
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
 }
 
 /** Returns the assignee's name, or the local part of the address when no name was entered. */

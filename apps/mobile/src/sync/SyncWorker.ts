@@ -1,0 +1,154 @@
+import { ApiError, hasErrorCode } from '@/services/apiError';
+import type { HttpClient } from '@/services/httpClient';
+import { selectBlockedChange } from '@/store/selectors/sync';
+import { getServerTimeMs } from '@/store/slices/clock';
+import { recordConnectionFailure, recordServerError } from '@/store/slices/connection';
+import { storeServerResult } from '@/store/slices/data';
+
+import { getRetryDelayMs } from './backoff';
+import { createTaskQueue } from './createTaskQueue';
+import { getPollIntervalMs, POLL_INTERVAL_MS } from './pollInterval';
+import { pullChanges, type PullScope } from './pullChanges';
+import { pushMutations } from './pushMutations';
+import type { ServerResult } from './serverResult';
+import type { UserSession } from './UserSession';
+
+const PULL_DEBOUNCE_MS = 400;
+
+/** Decides when to push and pull. Cycles and online-only requests run one at a time. */
+export class SyncWorker {
+  private readonly session: UserSession;
+  private readonly onTokenExpired: () => void;
+  private readonly runTask = createTaskQueue();
+  private isStarted = false;
+  private isForeground = true;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private waitingCycle: Promise<void> | null = null;
+  private requestedScope: PullScope | null = null;
+  private failureCount = 0;
+  private earliestRetryTimeMs = 0;
+  private lastFullPullTimeMs = 0;
+
+  constructor(session: UserSession, onTokenExpired: () => void) {
+    this.session = session;
+    this.onTokenExpired = onTokenExpired;
+  }
+
+  start(): void {
+    this.isStarted = true;
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    clearTimeout(this.timer);
+  }
+
+  /** No timer runs in the background. A write made there is still sent. */
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
+    if (!isForeground) clearTimeout(this.timer);
+  }
+
+  /** Sends the queue and pulls shortly after the last write. Calls that overlap share one cycle. */
+  pushQueue(): Promise<void> {
+    this.waitingCycle ??= this.runTask(() => {
+      this.waitingCycle = null;
+      return this.runCycle();
+    });
+    return this.waitingCycle;
+  }
+
+  /** Sends the queue, then pulls. Never rejects: a failure goes to the store and is retried. */
+  synchronize(scope: PullScope = 'all'): Promise<void> {
+    if (this.requestedScope !== 'all') this.requestedScope = scope;
+    return this.pushQueue();
+  }
+
+  /** Makes a call that needs a connection, and stores the entities that it returns. */
+  runRequest<Result extends ServerResult>(
+    request: (client: HttpClient) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runTask(async () => {
+      if (this.session.isClosed) throw new ApiError('invalid_token', 'The session has ended');
+      try {
+        const result = await request(this.session.client);
+        this.session.dispatch(storeServerResult(result));
+        await this.session.saveCache();
+        // The result may call for a faster poll, as a new contribution link does.
+        this.scheduleCycle(PULL_DEBOUNCE_MS);
+        return result;
+      } catch (error) {
+        if (hasErrorCode(error, 'invalid_token') && !this.session.isClosed) this.onTokenExpired();
+        throw error;
+      }
+    });
+  }
+
+  /** Moves the mutation that keeps failing to "Unsaved changes" and resumes the queue. */
+  async skipBlockedMutation(): Promise<void> {
+    await this.runTask(async () => {
+      const change = selectBlockedChange(this.session.getState());
+      if (change && !this.session.isClosed) await this.session.rejectMutation(change);
+    });
+    void this.synchronize();
+  }
+
+  private async runCycle(): Promise<void> {
+    if (!this.isStarted) return;
+    const remainingDelayMs = this.earliestRetryTimeMs - performance.now();
+    if (remainingDelayMs > 0) return this.scheduleCycle(remainingDelayMs);
+    clearTimeout(this.timer);
+    const scope = this.requestedScope;
+    this.requestedScope = null;
+    try {
+      await pushMutations(this.session);
+      if (scope) await this.pullChanges(scope);
+      this.failureCount = 0;
+      if (scope) this.schedulePoll();
+      else this.scheduleCycle(PULL_DEBOUNCE_MS);
+    } catch (error) {
+      await this.handleFailure(error);
+    }
+  }
+
+  private async pullChanges(scope: PullScope): Promise<void> {
+    if (this.session.isClosed) return;
+    await pullChanges(this.session, scope);
+    if (scope === 'all') this.lastFullPullTimeMs = performance.now();
+  }
+
+  private async handleFailure(error: unknown): Promise<void> {
+    if (this.session.isClosed) return;
+    if (hasErrorCode(error, 'invalid_token')) return this.onTokenExpired();
+    let retryAfterMs = 0;
+    if (error instanceof ApiError) {
+      retryAfterMs = error.retryAfterMs ?? 0;
+      await this.recordFailure(error);
+    } else {
+      console.warn('The sync cycle failed', error);
+    }
+    this.earliestRetryTimeMs = performance.now() + retryAfterMs;
+    this.scheduleCycle(Math.max(retryAfterMs, getRetryDelayMs(++this.failureCount)));
+  }
+
+  private async recordFailure(error: ApiError): Promise<void> {
+    const hasQueue = this.session.getState().data.mutations.length > 0;
+    if (!error.isServerError || !hasQueue) return this.session.dispatch(recordConnectionFailure());
+    this.session.dispatch(recordServerError());
+    // The server may fail on this one write only, which must not freeze the data on screen.
+    await this.pullChanges('all').catch(() => this.session.dispatch(recordConnectionFailure()));
+  }
+
+  private schedulePoll(): void {
+    const { data, clock } = this.session.getState();
+    const delayMs = getPollIntervalMs(data.snapshot, getServerTimeMs(clock));
+    const isFullPullDue = performance.now() + delayMs >= this.lastFullPullTimeMs + POLL_INTERVAL_MS;
+    this.scheduleCycle(delayMs, isFullPullDue ? 'all' : 'revisions');
+  }
+
+  private scheduleCycle(delayMs: number, scope: PullScope = 'all'): void {
+    clearTimeout(this.timer);
+    if (!this.isStarted || !this.isForeground) return;
+    this.timer = setTimeout(() => void this.synchronize(scope), delayMs);
+  }
+}

@@ -1,0 +1,83 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { HttpClient } from '@/services/httpClient';
+import { getServerTimeMs } from '@/store/slices/clock';
+import { appendMutation, rejectMutation } from '@/store/slices/data';
+import type { RootState } from '@/store/types';
+
+import { createTaskQueue } from './createTaskQueue';
+import { getEditTime } from './editTime';
+import type { Mutation, MutationInput } from './mutations';
+import { writeCache, type Cache } from './storage/cache';
+import type { StoredState } from './storage/storedState';
+import type { UserStorage } from './storage/UserStorage';
+import type { UnsavedChange } from './unsavedChange';
+
+interface Dependencies {
+  client: HttpClient;
+  storage: UserStorage;
+  createId: () => string;
+  dispatch: (action: UnknownAction) => void;
+  getState: () => RootState;
+}
+
+/** Keeps one user's part of the store and of the device storage in step. */
+export class UserSession {
+  readonly client: HttpClient;
+  readonly storage: UserStorage;
+  readonly getState: () => RootState;
+  /** Once closed, the store may belong to another user, so late results must not reach it. */
+  isClosed = false;
+
+  private readonly dependencies: Dependencies;
+  private readonly runEnqueueTask = createTaskQueue();
+  private lastSequenceNumber: number;
+  private storedCache: Cache;
+
+  constructor(dependencies: Dependencies, storedState: StoredState) {
+    this.dependencies = dependencies;
+    this.client = dependencies.client;
+    this.storage = dependencies.storage;
+    this.getState = dependencies.getState;
+    this.lastSequenceNumber = storedState.mutations.at(-1)?.sequenceNumber ?? 0;
+    this.storedCache = storedState.cache;
+  }
+
+  dispatch(action: UnknownAction): void {
+    if (!this.isClosed) this.dependencies.dispatch(action);
+  }
+
+  /** Stores the mutation and only then shows it. Rejects if the storage write fails. */
+  enqueueMutation(input: MutationInput): Promise<void> {
+    return this.runEnqueueTask(async () => {
+      const state = this.getState();
+      const mutation: Mutation = {
+        ...input,
+        id: this.dependencies.createId(),
+        sequenceNumber: ++this.lastSequenceNumber,
+        updatedAt: getEditTime(state.data.view, input, getServerTimeMs(state.clock)),
+      };
+      await this.storage.writeValues('mutations', [[mutation.id, mutation]]);
+      this.dispatch(appendMutation(mutation));
+    });
+  }
+
+  /** Rolls a mutation back. Its text is stored first, so a crash in between cannot lose it. */
+  async rejectMutation(change: UnsavedChange): Promise<void> {
+    if (change.text !== '') await this.storage.writeValues('unsavedChanges', [[change.id, change]]);
+    await this.storage.removeValues('mutations', [change.id]);
+    this.dispatch(rejectMutation(change));
+  }
+
+  /** A failure leaves the stored cursors behind, so the next call or the next pull repairs it. */
+  async saveCache(): Promise<void> {
+    if (this.isClosed) return;
+    const { snapshot, cursors } = this.getState().data;
+    try {
+      await writeCache(this.storage, this.storedCache, { snapshot, cursors });
+      this.storedCache = { snapshot, cursors };
+    } catch (error) {
+      console.warn('Writing the cache failed', error);
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { sortByPosition } from '@/domain/positions';
+import type { ActionItem, Report } from '@/types/api';
+
+import { indexById, type Identified } from './collections';
+import { sortIdeas } from './serverResult';
+import type { Cursors, UserData } from './userData';
+
+export interface Changes<Entity> {
+  entities: Entity[];
+  revision: number;
+  /** True if `entities` is the whole list, so that any other entity has been purged. */
+  isComplete: boolean;
+}
+
+/** The parts of `UserData` that have no revisions and are replaced whole. */
+export type AccountData = Omit<UserData, 'reports' | 'actionItems'>;
+
+export interface Pull {
+  reports: Changes<Report>;
+  actionItems: Changes<ActionItem>;
+  account: AccountData | null;
+}
+
+function mergeChanges<Entity extends Identified>(
+  current: Entity[],
+  { entities, isComplete }: Changes<Entity>,
+): Entity[] {
+  if (!isComplete && entities.length === 0) return current;
+  // An entity that changes during a pull appears on two pages, and its later version wins.
+  return [...indexById(isComplete ? entities : [...current, ...entities]).values()];
+}
+
+export function mergePull(
+  snapshot: UserData,
+  pull: Pull,
+): { snapshot: UserData; cursors: Cursors } {
+  const reportChanges = { ...pull.reports, entities: pull.reports.entities.map(sortIdeas) };
+  const actionItems = mergeChanges(snapshot.actionItems, pull.actionItems);
+  return {
+    snapshot: {
+      ...snapshot,
+      ...pull.account,
+      reports: mergeChanges(snapshot.reports, reportChanges),
+      actionItems: actionItems === snapshot.actionItems ? actionItems : sortByPosition(actionItems),
+    },
+    cursors: { reports: pull.reports.revision, actionItems: pull.actionItems.revision },
+  };
+}

@@ -1,0 +1,58 @@
+import { getAccount } from '@/services/account';
+import { listActionItems, listAssignedItems } from '@/services/actionItems';
+import { hasErrorCode } from '@/services/apiError';
+import { listAwards } from '@/services/awards';
+import type { HttpClient } from '@/services/httpClient';
+import { listQuizAttempts } from '@/services/quizAttempts';
+import { listReports } from '@/services/reports';
+import { storePull } from '@/store/slices/data';
+import type { PullQuery, ReportPage } from '@/types/api';
+
+import type { AccountData, Changes } from './mergePull';
+import type { UserSession } from './UserSession';
+
+/** `revisions` pulls only reports and action items, which cost nothing while they are unchanged. */
+export type PullScope = 'all' | 'revisions';
+
+type Page<Entity> = Omit<ReportPage, 'items'> & { items: Entity[] };
+
+async function fetchChanges<Entity>(
+  fetchPage: (query: PullQuery) => Promise<Page<Entity>>,
+  sinceRevision = 0,
+): Promise<Changes<Entity>> {
+  try {
+    let page = await fetchPage({ sinceRevision });
+    let entities = page.items;
+    while (page.nextPageToken !== null) {
+      page = await fetchPage({ sinceRevision, pageToken: page.nextPageToken });
+      entities = entities.concat(page.items);
+    }
+    return { entities, revision: page.revision, isComplete: sinceRevision === 0 };
+  } catch (error) {
+    if (hasErrorCode(error, 'cursor_expired') && sinceRevision > 0) return fetchChanges(fetchPage);
+    throw error;
+  }
+}
+
+async function fetchAccountData(client: HttpClient): Promise<AccountData> {
+  const [user, awards, quizAttempts] = await Promise.all([
+    getAccount(client),
+    listAwards(client),
+    listQuizAttempts(client),
+  ]);
+  const assignedItems = user.emailVerifiedAt === null ? [] : await listAssignedItems(client);
+  return { user, awards, quizAttempts, assignedItems };
+}
+
+/** Fetches what changed on the server and stores all of it at once, or none of it. */
+export async function pullChanges(session: UserSession, scope: PullScope): Promise<void> {
+  const { client } = session;
+  const { cursors } = session.getState().data;
+  const [reports, actionItems, account] = await Promise.all([
+    fetchChanges((query) => listReports(client, query), cursors?.reports),
+    fetchChanges((query) => listActionItems(client, query), cursors?.actionItems),
+    scope === 'all' ? fetchAccountData(client) : null,
+  ]);
+  session.dispatch(storePull({ reports, actionItems, account }));
+  await session.saveCache();
+}

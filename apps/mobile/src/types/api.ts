@@ -1,0 +1,44 @@
+import type { components, operations } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type AccountDeletion = Schemas['AccountDeletion'];
+export type ActionItem = Schemas['ActionItem'];
+export type ActionItemCreate = Schemas['ActionItemCreate'];
+export type ActionItemPage = Schemas['ActionItemPage'];
+export type ActionItemStatus = Schemas['ActionItemStatus'];
+export type ActionItemUpdate = Schemas['ActionItemUpdate'];
+export type AssignedItem = Schemas['AssignedItem'];
+export type AssigneeInput = Schemas['AssigneeInput'];
+export type Assignment = Schemas['Assignment'];
+export type AuthSession = Schemas['AuthSession'];
+export type Award = Schemas['Award'];
+export type Comment = Schemas['Comment'];
+export type CommentCreate = Schemas['CommentCreate'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type Idea = Schemas['Idea'];
+export type IdeaCreate = Schemas['IdeaCreate'];
+export type IdeaUpdate = Schemas['IdeaUpdate'];
+export type MoveCreate = Schemas['MoveCreate'];
+export type Participant = Schemas['Participant'];
+export type ParticipantCreate = Schemas['ParticipantCreate'];
+export type ParticipantUpdate = Schemas['ParticipantUpdate'];
+export type PasswordChange = Schemas['PasswordChange'];
+export type QueuedWrite = Schemas['QueuedWrite'];
+export type QuizAttempt = Schemas['QuizAttempt'];
+export type QuizAttemptCreate = Schemas['QuizAttemptCreate'];
+export type Report = Schemas['Report'];
+export type ReportCreate = Schemas['ReportCreate'];
+export type ReportPage = Schemas['ReportPage'];
+export type ReportUpdate = Schemas['ReportUpdate'];
+export type ResetCheck = Schemas['ResetCheck'];
+export type ResetConfirmation = Schemas['ResetConfirmation'];
+export type ResetRequest = Schemas['ResetRequest'];
+export type SignInRequest = Schemas['SignInRequest'];
+export type SignUpRequest = Schemas['SignUpRequest'];
+export type StatusChange = Schemas['StatusChange'];
+export type User = Schemas['User'];
+export type UserUpdate = Schemas['UserUpdate'];
+export type VerifyConfirmation = Schemas['VerifyConfirmation'];
+
+export type PullQuery = NonNullable<operations['list_reports']['parameters']['query']>;

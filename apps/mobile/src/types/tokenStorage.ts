@@ -1,5 +1,0 @@
-export interface TokenStorage {
-  getToken(): Promise<string | null>;
-  setToken(token: string): Promise<void>;
-  removeToken(): Promise<void>;
-}
