@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/types/limits.generated';
+
+import { countCharacters, normalizeEmail, normalizeLine, normalizeText } from './text';
+
+interface TextRules {
+  maxLength: number;
+  /** The error for empty text. Without it the text is optional. */
+  requiredMessage?: string;
+  isMultiline?: boolean;
+}
+
+/** Normalizes text and checks its length in code points, as the server does. */
+export function createTextSchema({
+  maxLength,
+  requiredMessage,
+  isMultiline = false,
+}: TextRules): z.ZodString {
+  return z
+    .string()
+    .overwrite(isMultiline ? normalizeText : normalizeLine)
+    .refine((text) => requiredMessage === undefined || text !== '', requiredMessage)
+    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+// Unlike zod's own pattern, this one accepts international addresses, which the server accepts.
+const LOCAL_ATOM = /[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+/u.source;
+const DOMAIN_LABEL = /(?!-)[\p{L}\p{M}\p{N}-]{1,63}(?<!-)/u.source;
+const EMAIL_PATTERN = new RegExp(
+  `^${LOCAL_ATOM}(\\.${LOCAL_ATOM})*@(${DOMAIN_LABEL}\\.)+[\\p{L}\\p{M}]{2,63}$`,
+  'u',
+);
+// The server refuses these top-level domains, which cannot receive mail.
+const RESERVED_DOMAIN_PATTERN = /\.(arpa|invalid|local|localhost|onion|test)$/;
+
+export function isValidEmail(email: string): boolean {
+  return (
+    email.length <= LIMITS.SignUpRequest.email.maxLength &&
+    EMAIL_PATTERN.test(email) &&
+    !RESERVED_DOMAIN_PATTERN.test(email)
+  );
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeEmail)
+  .min(1, 'Enter your email address.')
+  .refine(isValidEmail, 'Enter an email address like name@example.com.');
