@@ -8,7 +8,9 @@ from teian.action_items.router import router as action_items_router
 from teian.auth.account_router import router as account_router
 from teian.auth.router import router as auth_router
 from teian.awards.router import router as awards_router
+from teian.emails.router import router as emails_router
 from teian.error_handlers import ErrorResponse, register_error_handlers
+from teian.links.router import router as links_router
 from teian.quiz.router import router as quiz_router
 from teian.reports.children_router import router as report_children_router
 from teian.reports.router import router as reports_router
@@ -38,6 +40,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     # Precedes action_items_router, whose /{action_item_id} would match /assigned.
     app.include_router(assignee_router)
     app.include_router(action_items_router)
+    app.include_router(emails_router)
+    app.include_router(links_router)
     app.include_router(quiz_router)
     app.include_router(awards_router)
     return app

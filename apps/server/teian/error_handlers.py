@@ -7,6 +7,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.types import HTTPExceptionHandler
 
 from teian.errors import ApiError, ErrorCode
 from teian.schemas import ApiSchema
@@ -66,7 +67,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
     return build_error_response(convert_to_api_error(error))
 
 
-def register_error_handlers(app: FastAPI) -> None:
+def register_error_handlers(app: FastAPI, handler: HTTPExceptionHandler = handle_error) -> None:
     for error_class in (
         ApiError,
         RequestValidationError,
@@ -75,4 +76,4 @@ def register_error_handlers(app: FastAPI) -> None:
         PoolTimeoutError,
         Exception,
     ):
-        app.add_exception_handler(error_class, handle_error)
+        app.add_exception_handler(error_class, handler)

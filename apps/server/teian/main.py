@@ -9,6 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from teian.api import create_api
 from teian.database import create_database_engine, create_session_factory
+from teian.links.pages import mount_public_pages
 from teian.scheduler import create_scheduler
 from teian.settings import Settings
 
@@ -31,6 +32,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.session_semaphore = Semaphore(settings.database_pool_size)
+    mount_public_pages(app)
 
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     # Higher levels double the time of a first load and barely shrink it.

@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
@@ -24,6 +25,8 @@ def remove_trailing_slash(url: str) -> str:
 
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(remove_trailing_slash)]
+# The public pages use the font files that npm installs for the app.
+APP_FONT_DIRECTORY = Path(__file__).parent / "../../../node_modules/@expo-google-fonts/poppins"
 COMMA_SEPARATED = BeforeValidator(split_on_commas)
 
 
@@ -41,6 +44,7 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: BaseUrl
+    font_directory: Path = APP_FONT_DIRECTORY
     cors_origins: Annotated[list[BaseUrl], NoDecode, COMMA_SEPARATED] = []
 
     smtp_host: str

@@ -13,6 +13,7 @@ from teian.auth.models import User
 from teian.auth.sessions import create_session_token
 from teian.clock import get_current_time
 from teian.database import Base
+from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
 from teian.main import create_app
 from teian.settings import DatabaseSettings, Settings
 from tests.smtp_server import run_smtp_server
@@ -103,6 +104,21 @@ def smtp_server(settings):
     with run_smtp_server() as server:
         settings.smtp_port = server.port
         yield server
+
+
+@pytest.fixture
+def deliver_due_emails(session_factory, settings, smtp_server):
+    """Return a function that runs one poll of a new worker and returns the emails that it sent."""
+
+    def deliver():
+        previous_count = len(smtp_server.emails)
+        with session_factory.begin() as session:
+            job_ids = claim_due_email_jobs(session, settings, limit=100)
+        for job_id in job_ids:
+            deliver_email_job(session_factory, settings, job_id)
+        return smtp_server.emails[previous_count:]
+
+    return deliver
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 import email
 import email.policy
+import re
 import socketserver
 import ssl
 import threading
@@ -26,6 +27,10 @@ class ReceivedEmail:
         return self.message.get_body(["plain"]).get_content()
 
     @property
+    def link_url(self):
+        return re.search(r"https?://\S+/links/\S+", self.text)[0]
+
+    @property
     def html(self):
         return self.message.get_body(["html"]).get_content()
 
@@ -37,7 +42,7 @@ class SmtpSession(socketserver.BaseRequestHandler):
         # Clients that reject the certificate or time out drop the connection.
         with suppress(OSError), self.request:
             if self.server.take_hanging_connection():
-                self.request.recv(1)
+                self.server.hang_ended.wait()
                 return
             self.reader = self.request.makefile("rb")
             if self.server.is_implicit_tls:
@@ -107,6 +112,7 @@ class SmtpServer(socketserver.ThreadingTCPServer):
         self.credentials = None
         self.is_rejecting = False
         self.hanging_connection_count = 0
+        self.hang_ended = threading.Event()
         self.quit_reply = "221 bye"
         self.condition = threading.Condition()
 
@@ -132,4 +138,5 @@ def run_smtp_server():
     with SmtpServer() as server:
         threading.Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
         yield server
+        server.hang_ended.set()
         server.shutdown()

@@ -46,8 +46,8 @@ def get_wording(kind: EmailKind, owner_name: str, assignee_name: str) -> Wording
             return Wording(
                 subject_prefix=f"{assignee_name} finished",
                 headline=f"{assignee_name} finished the work",
-                instruction="Open your board in Teian and move the card to In Review. Check the "
-                "work, then move it to Done or send it back with a comment.",
+                instruction="Open your board in Teian to review it. The card stays where it is "
+                "until you move it on, or send it back with a comment.",
                 reply_hint=f"Reply to this email to reach {assignee_name}.",
             )
 

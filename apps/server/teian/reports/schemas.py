@@ -21,6 +21,7 @@ from teian.sync.schemas import Page, QueuedWrite
 MAX_PARTICIPANTS = 30
 MAX_IDEAS = 500
 MAX_SECTIONS = 6
+MAX_IDEA_LENGTH = 500
 
 
 def remove_duplicate_labels(labels: list[str]) -> list[str]:
@@ -28,7 +29,7 @@ def remove_duplicate_labels(labels: list[str]) -> list[str]:
 
 
 Problem = Annotated[str, Field(max_length=1000), MULTILINE]
-IdeaText = Annotated[str, Field(min_length=1, max_length=500), MULTILINE]
+IdeaText = Annotated[str, Field(min_length=1, max_length=MAX_IDEA_LENGTH), MULTILINE]
 SectionLabel = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE]
 Sections = Annotated[
     list[SectionLabel], Field(max_length=MAX_SECTIONS), AfterValidator(remove_duplicate_labels)
