@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBadge } from '@/components/sync/OfflineBadge';
 import { contentColumn, SCREEN_PADDING, spacing } from '@/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
@@ -47,15 +48,20 @@ export function ScreenHeader({
               style={styles.backButton}
             />
           )}
-          <Text
-            role="heading"
-            variant={hasBackButton ? 'heading' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={[styles.title, hasBackButton && styles.compactTitle]}
-          >
-            {title}
-          </Text>
+          <View style={hasBackButton ? styles.compactHeading : styles.largeHeading}>
+            <Text
+              role="heading"
+              variant={hasBackButton ? 'heading' : 'title'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={hasBackButton ? styles.compactTitle : styles.largeTitle}
+            >
+              {title}
+            </Text>
+            <View style={styles.badge}>
+              <OfflineBadge />
+            </View>
+          </View>
           {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
         {children ? <View style={styles.controls}>{children}</View> : null}
@@ -76,7 +82,16 @@ const styles = StyleSheet.create({
   // Negative margins align the glyphs, not their touch targets, with the screen padding.
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  title: { flex: 1 },
-  compactTitle: { fontSize: 18 },
+  largeHeading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  largeTitle: { flexShrink: 0 },
+  compactHeading: { flex: 1, alignItems: 'flex-start' },
+  compactTitle: { maxWidth: '100%', fontSize: 18 },
+  badge: { maxWidth: '100%', flexShrink: 1 },
   controls: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
 });
