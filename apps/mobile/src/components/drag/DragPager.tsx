@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useScrollOffset } from 'react-native-reanimated';
 
 import { useDragContext } from './DragContext';
 import type { PagerScroller } from './types';
@@ -14,7 +14,11 @@ interface DragPagerProps {
 export function DragPager({ scroller, children }: DragPagerProps): ReactElement {
   const { registry } = useDragContext();
   const viewRef = useRef<View>(null);
-  const { scrollRef, pageOffsets } = scroller;
+  const { scrollRef, scrollOffset, pageOffsets } = scroller;
+  useScrollOffset(scrollRef, scrollOffset);
+
+  // The owner's offset outlives this scroll view, and the next one starts at 0.
+  useLayoutEffect(() => () => scrollOffset.set(0), [scrollOffset]);
 
   useLayoutEffect(() => {
     const pager = { viewRef, scroller };

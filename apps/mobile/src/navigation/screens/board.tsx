@@ -1,5 +1,5 @@
-import { Screen } from '@/components/common/Screen';
+import { BoardScreen } from '@/screens/board/BoardScreen';
 
 import { Tab } from '../navigators';
 
-export const boardTab = <Tab.Screen name="Board" component={Screen} />;
+export const boardTab = <Tab.Screen name="Board" component={BoardScreen} />;

@@ -1,0 +1,117 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type Ref, useCallback } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { DragList } from '@/components/drag/DragList';
+import { getBeforeIdForStep } from '@/components/drag/reorderStep';
+import { useDropState } from '@/components/drag/useDropState';
+import { isItemOverdue } from '@/domain/boardColumns';
+import type { Status } from '@/domain/transitions';
+import type { CardDrop } from '@/hooks/useBoardMoves';
+import { useRefresh } from '@/hooks/useRefresh';
+import { radii, spacing } from '@/theme/layout';
+import { useTheme } from '@/theme/useTheme';
+import type { ActionItem } from '@/types/api';
+
+import { BoardCard } from './BoardCard';
+import { ColumnFooter } from './ColumnFooter';
+import { ColumnHeader } from './ColumnHeader';
+
+interface BoardColumnProps {
+  status: Status;
+  items: ActionItem[];
+  today: string;
+  isOverdueOnly: boolean;
+  isSearching: boolean;
+  listRef?: Ref<FlashListRef<ActionItem> | null>;
+  onToggleOverdue: () => void;
+  onAddItem: () => void;
+  onDrop: (drop: CardDrop) => Promise<boolean>;
+}
+
+export const BoardColumn = memo(function BoardColumn({
+  status,
+  items,
+  today,
+  isOverdueOnly,
+  isSearching,
+  listRef,
+  onToggleOverdue,
+  onAddItem,
+  onDrop,
+}: BoardColumnProps): ReactElement {
+  const { colors } = useTheme();
+  const { isRefreshing, refresh } = useRefresh();
+  const isRefused = useDropState(status) === 'refused';
+
+  const handleMoveAction = useCallback(
+    ({ id: itemId }: ActionItem, actionName: string) => {
+      if (actionName !== 'up' && actionName !== 'down') {
+        void onDrop({ itemId, toListId: actionName, beforeId: null });
+        return;
+      }
+      const beforeId = getBeforeIdForStep(items, itemId, actionName);
+      if (beforeId === undefined) return;
+      void onDrop({ itemId, toListId: status, beforeId }).then((isSaved) => {
+        if (isSaved) AccessibilityInfo.announceForAccessibility(`Moved ${actionName}`);
+      });
+    },
+    [items, onDrop, status],
+  );
+
+  const renderCard = useCallback(
+    (item: ActionItem) => (
+      <BoardCard
+        item={item}
+        today={today}
+        canMoveUp={item.id !== items[0]?.id}
+        canMoveDown={item.id !== items.at(-1)?.id}
+        onMoveAction={handleMoveAction}
+      />
+    ),
+    [handleMoveAction, items, today],
+  );
+
+  return (
+    <View
+      testID={`column-${status}`}
+      style={[styles.column, { backgroundColor: colors.muted }, isRefused && styles.refusedColumn]}
+    >
+      <ColumnHeader
+        status={status}
+        itemCount={items.length}
+        overdueCount={items.filter((item) => isItemOverdue(item, today)).length}
+        isOverdueOnly={isOverdueOnly}
+        onToggleOverdue={onToggleOverdue}
+      />
+      <DragList
+        ref={listRef}
+        listId={status}
+        data={items}
+        renderRow={renderCard}
+        rowGap={spacing.sm}
+        rowRadius={radii.control}
+        footer={
+          <ColumnFooter
+            status={status}
+            isEmpty={items.length === 0}
+            isFiltered={isOverdueOnly || isSearching}
+            onAddItem={onAddItem}
+          />
+        }
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        nestedScrollEnabled
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.listContent}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
+  refusedColumn: { opacity: 0.45 },
+  listContent: { paddingHorizontal: 10, paddingBottom: 10 },
+});

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/types/limits.generated';
+
+import { createTextSchema } from './fieldSchemas';
+
+export const MAX_COMMENT_LENGTH = LIMITS.CommentCreate.text.maxLength;
+
+export const commentSchema = z.object({
+  comment: createTextSchema({
+    maxLength: MAX_COMMENT_LENGTH,
+    requiredMessage: 'Write a comment first.',
+    isMultiline: true,
+  }),
+});
