@@ -1,5 +1,5 @@
-import { Screen } from '@/components/common/Screen';
+import { AwardsScreen } from '@/screens/awards/AwardsScreen';
 
 import { Tab } from '../navigators';
 
-export const awardsTab = <Tab.Screen name="Awards" component={Screen} />;
+export const awardsTab = <Tab.Screen name="Awards" component={AwardsScreen} />;

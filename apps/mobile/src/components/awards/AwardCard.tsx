@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
+import { AWARD_DESCRIPTIONS } from '@/content/awards';
+import { formatTimestampDate } from '@/domain/dates';
+import { spacing } from '@/theme/layout';
+import type { Award } from '@/types/api';
+
+import { AwardBadge } from './AwardBadge';
+
+export function AwardCard({ award }: { award: Award }): ReactElement {
+  const { title, criterion } = AWARD_DESCRIPTIONS[award.code];
+  const { earnedAt, progress, threshold } = award;
+  const status = earnedAt
+    ? `Earned ${formatTimestampDate(earnedAt)}`
+    : `Locked, ${progress} of ${threshold}`;
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${title}. ${criterion}. ${status}`}
+      style={styles.card}
+    >
+      <AwardBadge award={award} size={68} />
+      <Text variant="bodySmall" weight="semibold" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center" style={styles.criterion}>
+        {criterion}
+      </Text>
+      <View style={styles.status}>
+        {earnedAt ? (
+          <Badge tone="success" label={status} />
+        ) : (
+          <>
+            <ProgressBar label={title} value={progress} max={threshold} style={styles.bar} />
+            <Text variant="caption" color="textSecondary">
+              {progress}/{threshold}
+            </Text>
+          </>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A basis above one third fits exactly two cards in a row.
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
+  title: { marginTop: spacing.xs },
+  criterion: { flexGrow: 1 },
+  status: {
+    minHeight: 24,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  bar: { flex: 1 },
+});

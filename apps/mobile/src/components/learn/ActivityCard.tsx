@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Text } from '@/components/common/Text';
+import type { Tone } from '@/theme/colors';
+import { spacing } from '@/theme/layout';
+
+interface ActivityCardProps {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+export function ActivityCard({
+  title,
+  subtitle,
+  icon,
+  tone,
+  onPress,
+}: ActivityCardProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconTile icon={icon} tone={tone} isRound />
+      <Text variant="subheading" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {subtitle}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: spacing.xs },
+  title: { marginTop: spacing.xs },
+});
