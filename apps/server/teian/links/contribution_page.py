@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import urlencode
 from uuid import UUID, uuid4, uuid5
 
 from fastapi import APIRouter, Form, Request, Response
@@ -98,10 +99,11 @@ def show_idea_form(
     session: DatabaseSession,
     settings: AppSettings,
     participant: str = "",
+    section: str = "",
     added: str = "",
 ) -> Response:
     report = get_open_report(session, link_token)
-    form = IdeaForm(participant_id=participant)
+    form = IdeaForm(participant_id=participant, section_label=section)
     return render_form(settings, link_token, report, form, is_idea_added=bool(added))
 
 
@@ -122,4 +124,5 @@ def submit_idea(
     if error := add_submitted_idea(write, report, form):
         return render_form(settings, link_token, report, form, error=error)
     page_path = get_url_path(build_contribution_url(settings, link_token))
-    return redirect_to_page(f"{page_path}?participant={form.participant_id}&added=1")
+    query = {"participant": form.participant_id, "section": form.section_label, "added": 1}
+    return redirect_to_page(f"{page_path}?{urlencode(query)}")

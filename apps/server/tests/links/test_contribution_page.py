@@ -67,6 +67,10 @@ def test_idea_reaches_the_next_pull_under_its_participant(client, participant, s
     assert "Idea added" in response.text
 
 
+def test_form_keeps_the_section_for_the_next_idea(submit_idea):
+    assert '<option value="Tools" selected>' in submit_idea("Add a jig", section_label="Tools").text
+
+
 def test_page_lists_only_the_ideas_of_the_chosen_participant(client, report, submit_idea):
     add_idea(client, add_participant(client, report, name="Ben", color=BLUE), text="From Ben")
 

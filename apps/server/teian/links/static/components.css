@@ -15,6 +15,14 @@ label { font-size: 0.875rem; font-weight: 600; }
 /* iOS zooms in on a focused field whose text is smaller than 16px. */
 textarea, select { width: 100%; min-height: 48px; padding: 12px; border: 1px solid var(--border); border-radius: 10px; background: var(--background); color: inherit; font: inherit; font-size: 1rem; }
 textarea { resize: vertical; scroll-margin-top: 7rem; }
+select {
+  padding-right: 40px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 22px center / 6px 6px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 16px center / 6px 6px no-repeat,
+    var(--background);
+}
 textarea:focus-visible, select:focus-visible { outline-offset: -1px; }
 textarea[aria-invalid='true'] { border-color: var(--danger); outline-color: var(--danger); }
 .field-error { color: var(--danger); font-size: 0.875rem; }

@@ -22,7 +22,7 @@
   <input type="hidden" name="participant_id" value="{{ contributor.id }}">
   <input type="hidden" name="form_id" value="{{ form_id }}">
   <label for="text">Your idea</label>
-  <textarea id="text" name="text" rows="3" dir="auto" required autofocus aria-describedby="text-feedback" aria-invalid="{{ 'true' if error else 'false' }}">{{ text }}</textarea>
+  <textarea id="text" name="text" rows="3" dir="auto" required aria-describedby="text-feedback" aria-invalid="{{ 'true' if error else 'false' }}">{{ text }}</textarea>
   {% if error %}
   <p id="text-feedback" class="field-error" role="alert">{{ error }}</p>
   {% elif is_idea_added %}

@@ -6,7 +6,7 @@
   "heart": "M12 20 4.8 12.8a4.7 4.7 0 0 1 7.2-6 4.7 4.7 0 0 1 7.2 6z",
   "clock": "M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zm0 4.5V12l3 2",
   "reply": "M9 5 4 10l5 5M4 10h10a6 6 0 0 1 6 6v3",
-  "link": "M9 7H7a5 5 0 0 0 0 10h2m6-10h2a5 5 0 0 1 0 10h-2M13.5 4l-3 16",
+  "link": "M9 7H7a5 5 0 0 0 0 10h2m6-10h2a5 5 0 0 1 0 10h-2M7.5 12H10m4 0h2.5",
 } %}
 <svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{ paths[name] }}"/></svg>
 {% endmacro %}
