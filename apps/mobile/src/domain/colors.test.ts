@@ -64,6 +64,7 @@ describe('getInitials', () => {
     ['Maya Ortiz', 'MO'],
     ['  maya  de la cruz ', 'MC'],
     ['Dev', 'D'],
+    ['line.lead', 'LL'],
     ['Jo (QA)', 'JQ'],
     ['王芳', '王'],
     ['🔧', '🔧'],

@@ -49,6 +49,10 @@ export function isSameColor(firstHex: string, secondHex: string): boolean {
   return firstHex.toUpperCase() === secondHex.toUpperCase();
 }
 
+export function getColorName(hex: string): string {
+  return FULL_PALETTE.find((color) => isSameColor(color.hex, hex))?.name ?? 'Custom color';
+}
+
 function isColorUsed(hex: string, usedColors: readonly string[]): boolean {
   return usedColors.some((usedColor) => isSameColor(usedColor, hex));
 }
@@ -127,7 +131,7 @@ export function getTintColors(
 
 /** Returns the first letters of the first and last word of `name`, in upper case. */
 export function getInitials(name: string): string {
-  const firstLetters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const firstLetters = name.split(/[\s._]+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const initials = firstLetters.length > 1 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
   return initials.join('').toUpperCase() || Array.from(name.trim()).slice(0, 1).join('');
 }

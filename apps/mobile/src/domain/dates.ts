@@ -36,6 +36,12 @@ function formatShortDate(date: Date, now: Date): string {
   return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** Formats a YYYY-MM-DD value as "Today", or without the year when it is the current one. */
+export function formatRecentCalendarDate(calendarDate: string, now = new Date()): string {
+  if (calendarDate === toCalendarDate(now)) return 'Today';
+  return formatShortDate(parseCalendarDate(calendarDate), now);
+}
+
 export function isOverdue(dueDate: string, now = new Date()): boolean {
   return dueDate < toCalendarDate(now);
 }

@@ -1,7 +1,16 @@
-import { Screen } from '@/components/common/Screen';
+import { RecentlyDeletedScreen } from '@/screens/reports/RecentlyDeletedScreen';
+import { ReportEditorScreen } from '@/screens/reports/ReportEditorScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { ReportViewScreen } from '@/screens/reports/ReportViewScreen';
 
-import { Tab } from '../navigators';
+import { Stack, Tab } from '../navigators';
 
-export const reportsTab = <Tab.Screen name="Reports" component={Screen} />;
+export const reportsTab = <Tab.Screen name="Reports" component={ReportsScreen} />;
 
-export const reportScreens = <></>;
+export const reportScreens = (
+  <>
+    <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+    <Stack.Screen name="ReportView" component={ReportViewScreen} />
+    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+  </>
+);

@@ -1,15 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Countdown } from '@/domain/countdown';
+
 export type ThemePreference = 'light' | 'dark' | 'system';
 
 export interface Preferences {
   theme: ThemePreference;
+  countdownsByReportId: Record<string, Countdown | undefined>;
   readArticleIds: string[];
   celebratedAwardCodes: string[] | null;
 }
 
 const initialState: Preferences = {
   theme: 'system',
+  countdownsByReportId: {},
   readArticleIds: [],
   celebratedAwardCodes: null,
 };

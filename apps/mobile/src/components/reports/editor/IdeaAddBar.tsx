@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { getShortName } from '@/domain/ideaGroups';
+import { parseListItems } from '@/domain/pastedList';
+import { TEXT_RULES } from '@/domain/reportFields';
+import { getAddIdeasError } from '@/domain/reportRules';
+import { normalizeText } from '@/domain/text';
+import { useDraft } from '@/hooks/useDraft';
+import { useEntryDraft } from '@/hooks/useEntryDraft';
+import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { spacing } from '@/theme/layout';
+import type { Report } from '@/types/api';
+
+import { EntryField } from './EntryField';
+import { ParticipantPicker } from './ParticipantPicker';
+import { SectionPicker } from './SectionPicker';
+
+interface IdeaAddBarProps {
+  report: Report;
+  onAdded: () => void;
+}
+
+export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement | null {
+  const { participants, sections } = report;
+  const { addIdea } = useIdeaActions(report.id);
+  const draft = useEntryDraft(`new-idea:${report.id}`);
+  // These are drafts too, so that restored text is credited to the person who said it.
+  const [participantId, setParticipantId] = useDraft(`new-idea-participant:${report.id}`);
+  const [draftSectionLabel, setDraftSectionLabel] = useDraft(`new-idea-section:${report.id}`);
+  const [isChoosingSection, setIsChoosingSection] = useState(false);
+
+  const participant = participants.find(({ id }) => id === participantId) ?? participants[0];
+  if (participant === undefined) return null;
+  const sectionLabel = sections.includes(draftSectionLabel) ? draftSectionLabel : null;
+  const listItems = parseListItems(draft.text);
+
+  const addIdeas = (texts: string[]): void => {
+    void draft.submit(getAddIdeasError(report, texts), async () => {
+      const results = await Promise.all(
+        texts.map((text) => addIdea({ participantId: participant.id, text, sectionLabel })),
+      );
+      onAdded();
+      return results.every(Boolean);
+    });
+  };
+  const selectSection = (label: string | null): void => {
+    setDraftSectionLabel(label ?? '');
+    setIsChoosingSection(false);
+  };
+  const sectionButtonLabel = `Section: ${sectionLabel ?? 'none'}`;
+  const toggleSectionPicker = (): void => setIsChoosingSection(!isChoosingSection);
+
+  return (
+    <BottomBar isColumn>
+      {isChoosingSection ? (
+        <SectionPicker sections={sections} selectedLabel={sectionLabel} onSelect={selectSection} />
+      ) : (
+        <ParticipantPicker
+          participants={participants}
+          selectedId={participant.id}
+          onSelect={setParticipantId}
+        />
+      )}
+      {listItems.length > 1 && (
+        <Button
+          label={`Add as ${listItems.length} ideas, one per line`}
+          icon="list"
+          variant="secondary"
+          onPress={() => addIdeas(listItems)}
+        />
+      )}
+      <EntryField
+        label="New idea"
+        placeholder={`${getShortName(participants, participant)}’s idea…`}
+        buttonLabel="Add idea"
+        characterLimit={listItems.length > 1 ? undefined : TEXT_RULES.idea.maxLength}
+        multiline
+        draft={draft}
+        onAdd={() => addIdeas([normalizeText(draft.text)])}
+        trailing={
+          sectionLabel === null ? (
+            sections.length > 0 && (
+              <IconButton
+                icon="pricetag-outline"
+                size={20}
+                color="textSecondary"
+                label={sectionButtonLabel}
+                onPress={toggleSectionPicker}
+              />
+            )
+          ) : (
+            <Chip
+              label={sectionLabel}
+              aria-label={sectionButtonLabel}
+              isSelected
+              onPress={toggleSectionPicker}
+              style={styles.sectionChip}
+            />
+          )
+        }
+      />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionChip: { maxWidth: '40%', marginRight: spacing.sm },
+});

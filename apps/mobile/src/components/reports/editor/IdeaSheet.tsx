@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { Field } from '@/components/forms/Field';
+import { TEXT_RULES } from '@/domain/reportFields';
+import { getDeleteIdeaRefusal } from '@/domain/reportRules';
+import { useDraftStore } from '@/hooks/useDraft';
+import { useIdeaActions } from '@/hooks/useIdeaActions';
+import { spacing } from '@/theme/layout';
+import type { Idea, Report } from '@/types/api';
+
+import { AutosavedTextField } from './AutosavedTextField';
+import { ParticipantPicker } from './ParticipantPicker';
+import { SectionPicker } from './SectionPicker';
+
+interface IdeaSheetProps {
+  report: Report;
+  idea: Idea;
+  onMove: (ideaId: string, direction: 'up' | 'down') => void;
+  onClose: () => void;
+}
+
+export function IdeaSheet({ report, idea, onMove, onClose }: IdeaSheetProps): ReactElement {
+  const { updateIdea, deleteIdea } = useIdeaActions(report.id);
+  const draftStore = useDraftStore();
+  const draftKey = `idea-text:${idea.id}`;
+  const index = report.ideas.indexOf(idea);
+  const deleteRefusal = getDeleteIdeaRefusal(report);
+
+  function deleteAndClose(): void {
+    draftStore.setDraft(draftKey, '');
+    onClose();
+    void deleteIdea(idea.id);
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title="Edit idea"
+      onClose={onClose}
+      footer={
+        <View style={styles.row}>
+          <Button
+            label="Delete"
+            aria-label="Delete idea"
+            icon="trash-outline"
+            variant="dangerSecondary"
+            isDisabled={deleteRefusal !== undefined}
+            onPress={deleteAndClose}
+            style={styles.fill}
+          />
+          <Button label="Done" onPress={onClose} style={styles.fill} />
+        </View>
+      }
+    >
+      <AutosavedTextField
+        label="Idea"
+        draftKey={draftKey}
+        savedValue={idea.text}
+        rule={TEXT_RULES.idea}
+        onSave={(text) => updateIdea(idea.id, { text })}
+        multiline
+        minLineCount={3}
+      />
+      <Field label="Whose idea">
+        <ParticipantPicker
+          participants={report.participants}
+          selectedId={idea.participantId}
+          onSelect={(participantId) => void updateIdea(idea.id, { participantId })}
+        />
+      </Field>
+      {report.sections.length > 0 && (
+        <Field label="Section">
+          <SectionPicker
+            sections={report.sections}
+            selectedLabel={idea.sectionLabel}
+            onSelect={(sectionLabel) => void updateIdea(idea.id, { sectionLabel })}
+          />
+        </Field>
+      )}
+      <View style={styles.row}>
+        <Text aria-live="polite" variant="bodySmall" weight="semibold" style={styles.fill}>
+          {`Position ${index + 1} of ${report.ideas.length}`}
+        </Text>
+        <IconButton
+          icon="arrow-up"
+          label="Move up"
+          isDisabled={index === 0}
+          onPress={() => onMove(idea.id, 'up')}
+        />
+        <IconButton
+          icon="arrow-down"
+          label="Move down"
+          isDisabled={index === report.ideas.length - 1}
+          onPress={() => onMove(idea.id, 'down')}
+        />
+      </View>
+      {deleteRefusal && (
+        <Notice tone="neutral" icon="information-circle-outline" message={deleteRefusal} />
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

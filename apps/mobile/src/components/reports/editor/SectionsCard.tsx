@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
+import { TEXT_RULES } from '@/domain/reportFields';
+import { getSectionLabelError, MAX_SECTION_COUNT, SECTION_SETS } from '@/domain/reportRules';
+import { normalizeLine } from '@/domain/text';
+import { useEntryDraft } from '@/hooks/useEntryDraft';
+import { useUpdateReport } from '@/hooks/useUpdateReport';
+import { spacing } from '@/theme/layout';
+import type { Report } from '@/types/api';
+
+import { ChipRow } from './ChipRow';
+import { EntryField } from './EntryField';
+import { SectionSheet } from './SectionSheet';
+
+export function SectionsCard({ report }: { report: Report }): ReactElement {
+  const { sections } = report;
+  const updateReport = useUpdateReport(report.id);
+  const draft = useEntryDraft(`new-section:${report.id}`);
+  const [editedLabel, setEditedLabel] = useState<string>();
+
+  function addSection(): void {
+    const label = normalizeLine(draft.text);
+    void draft.submit(getSectionLabelError(sections, label), () =>
+      updateReport({ sections: [...sections, label] }),
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text role="heading" variant="bodySmall" weight="semibold">
+          Sections
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {sections.length === 0
+            ? `Optional. Sort ideas under a ready set, or up to ${MAX_SECTION_COUNT} labels of your own.`
+            : `${sections.length} of ${MAX_SECTION_COUNT}. Tap one to rename or remove it.`}
+        </Text>
+      </View>
+      <ChipRow>
+        {sections.map((label) => (
+          <Chip
+            key={label}
+            label={label}
+            aria-label={`Edit section ${label}`}
+            trailingIcon="pencil"
+            isSelected
+            onPress={() => setEditedLabel(label)}
+          />
+        ))}
+        {sections.length === 0 &&
+          SECTION_SETS.map((labels) => (
+            <Chip
+              key={labels.join()}
+              label={labels.join(', ')}
+              icon="add"
+              onPress={() => void updateReport({ sections: [...labels] })}
+            />
+          ))}
+      </ChipRow>
+      {sections.length < MAX_SECTION_COUNT && (
+        <EntryField
+          label="New section"
+          placeholder="New section"
+          buttonLabel="Add section"
+          characterLimit={TEXT_RULES.sectionLabel.maxLength}
+          draft={draft}
+          onAdd={addSection}
+        />
+      )}
+      {editedLabel !== undefined && sections.includes(editedLabel) && (
+        <SectionSheet
+          report={report}
+          label={editedLabel}
+          onClose={() => setEditedLabel(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/FloatingButton';
+import type { ReportMatch } from '@/domain/reportSearch';
+import { useRefresh } from '@/hooks/useRefresh';
+import { SCREEN_PADDING } from '@/theme/layout';
+import type { Report } from '@/types/api';
+
+import { DeleteReportDialog } from '../DeleteReportDialog';
+import { SwipeableReportRow } from './SwipeableReportRow';
+
+export function ReportList({ matches }: { matches: readonly ReportMatch[] }): ReactElement {
+  const navigation = useNavigation();
+  const { isRefreshing, refresh } = useRefresh();
+  const [reportToDelete, setReportToDelete] = useState<Report>();
+
+  function openReport({ id, status }: Report): void {
+    navigation.navigate(status === 'draft' ? 'ReportEditor' : 'ReportView', { reportId: id });
+  }
+
+  return (
+    <>
+      <FlashList
+        data={matches}
+        keyExtractor={({ report }) => report.id}
+        renderItem={({ item }) => (
+          <SwipeableReportRow
+            {...item}
+            isConfirmingDelete={item.report.id === reportToDelete?.id}
+            onOpen={openReport}
+            onDelete={setReportToDelete}
+          />
+        )}
+        // A new report is inserted first, and anchoring would leave it above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {reportToDelete && (
+        <DeleteReportDialog report={reportToDelete} onClose={() => setReportToDelete(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SCREEN_PADDING, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { SectionHeading } from '@/components/common/SectionHeading';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { groupIdeas, type AttributedIdea, type IdeaGrouping } from '@/domain/ideaGroups';
+import { normalizeLine, truncateText } from '@/domain/text';
+import { SCREEN_PADDING, spacing } from '@/theme/layout';
+import type { ActionItem, Idea, Report } from '@/types/api';
+import { LIMITS } from '@/types/limits.generated';
+
+import { IdeaCard } from '../IdeaCard';
+import { LinkedActionItemRow } from './LinkedActionItemRow';
+import { ReportSummary } from './ReportSummary';
+
+const GROUPING_OPTIONS = [
+  { value: 'order', label: 'In order' },
+  { value: 'person', label: 'By person' },
+  { value: 'section', label: 'By section' },
+] as const;
+
+type Row = { key: string } & (
+  | { type: 'heading'; title: string }
+  | { type: 'idea'; entry: AttributedIdea }
+  | { type: 'actionItem'; item: ActionItem }
+);
+
+interface ReportContentsProps {
+  report: Report;
+  actionItems: readonly ActionItem[];
+  grouping: IdeaGrouping;
+  onGroupingChange: (grouping: IdeaGrouping) => void;
+}
+
+function buildIdeaRows(report: Report, grouping: IdeaGrouping): Row[] {
+  return groupIdeas(report, grouping).flatMap(({ key, title, entries }): Row[] => [
+    { type: 'heading', key, title: `${title} · ${entries.length}` },
+    ...entries.map((entry): Row => ({ type: 'idea', key: entry.idea.id, entry })),
+  ]);
+}
+
+function buildActionItemRows(actionItems: readonly ActionItem[]): Row[] {
+  if (actionItems.length === 0) return [];
+  return [
+    { type: 'heading', key: 'action-items', title: `Action items · ${actionItems.length}` },
+    ...actionItems.map((item): Row => ({ type: 'actionItem', key: item.id, item })),
+  ];
+}
+
+export function ReportContents({
+  report,
+  actionItems,
+  grouping,
+  onGroupingChange,
+}: ReportContentsProps): ReactElement {
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const ideaRows = useMemo(() => buildIdeaRows(report, grouping), [report, grouping]);
+  const rows = [...ideaRows, ...buildActionItemRows(actionItems)];
+
+  function addActionItem(idea: Idea): void {
+    const title = truncateText(normalizeLine(idea.text), LIMITS.ActionItemCreate.title.maxLength);
+    navigation.navigate('ActionItemForm', { reportId: report.id, title });
+  }
+
+  function renderRow(row: Row): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return <SectionHeading title={row.title} style={styles.heading} />;
+      case 'actionItem':
+        return <LinkedActionItemRow item={row.item} />;
+      case 'idea':
+        return (
+          <IdeaCard
+            idea={row.entry.idea}
+            author={row.entry.author}
+            isSectionHidden={grouping === 'section'}
+            trailing={
+              <IconButton
+                icon="add-circle-outline"
+                label={`Turn into an action item: ${row.entry.idea.text}`}
+                size={22}
+                color="textSecondary"
+                onPress={() => addActionItem(row.entry.idea)}
+              />
+            }
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      // Regrouping moves every row, and anchoring would scroll after one of them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ReportSummary
+            report={report}
+            actionItems={actionItems}
+            onShowActionItems={() => listRef.current?.scrollToIndex({ index: ideaRows.length })}
+          />
+          {ideaRows.length === 0 ? (
+            <Notice
+              tone="primary"
+              icon="bulb-outline"
+              message="No ideas yet. Edit the report to add the first one."
+            />
+          ) : (
+            <SegmentedControl
+              label="Group ideas"
+              options={GROUPING_OPTIONS}
+              value={grouping}
+              onChange={onGroupingChange}
+            />
+          )}
+        </View>
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SCREEN_PADDING },
+  header: { gap: spacing.md },
+  row: { paddingTop: spacing.sm },
+  heading: { marginTop: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import type { Idea, Report } from '@/types/api';
+
+import { createSearchMatcher } from './search';
+import { normalizeLine } from './text';
+
+export interface ReportMatch {
+  report: Report;
+  matchingIdeas: Idea[];
+}
+
+/** Returns the reports in which the title and problem, or a single idea, match `query`. */
+export function searchReports(reports: readonly Report[], query: string): ReportMatch[] {
+  if (normalizeLine(query) === '') return reports.map((report) => ({ report, matchingIdeas: [] }));
+
+  const isMatch = createSearchMatcher(query);
+  return reports
+    .map((report) => ({ report, matchingIdeas: report.ideas.filter(({ text }) => isMatch(text)) }))
+    .filter(
+      ({ report, matchingIdeas }) =>
+        matchingIdeas.length > 0 || isMatch(`${report.title} ${report.problem}`),
+    );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { TextRule } from '@/domain/reportFields';
+
+import { useDraft, useDraftStore } from './useDraft';
+
+const SAVE_DELAY_MS = 600;
+// The draft store removes empty strings, so the prefix lets an emptied field be a draft too.
+const DRAFT_PREFIX = ':';
+
+export interface AutosaveOptions {
+  draftKey: string;
+  savedValue: string;
+  rule: TextRule;
+  /** Checks the normalized value against rules beyond its length. */
+  getValueError?: (value: string) => string | undefined;
+  onSave: (value: string) => Promise<boolean>;
+}
+
+interface AutosavedText {
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
+}
+
+/** Saves valid text shortly after each edit. Invalid text stays a draft, with its error. */
+export function useAutosavedText({
+  draftKey,
+  savedValue,
+  rule,
+  getValueError,
+  onSave,
+}: AutosaveOptions): AutosavedText {
+  const [draft, setDraft] = useDraft(draftKey);
+  const draftStore = useDraftStore();
+  const hasDraft = draft !== '';
+  const text = hasDraft ? draft.slice(DRAFT_PREFIX.length) : savedValue;
+  const result = rule.schema.safeParse(text);
+  const error = result.success ? getValueError?.(result.data) : result.error.issues[0]?.message;
+
+  const isDraftCurrent = (): boolean => hasDraft && draftStore.getDraft(draftKey) === draft;
+
+  async function saveDraft(isEditingFinished: boolean): Promise<void> {
+    if (!isDraftCurrent() || !result.success || error !== undefined) return;
+    const value = result.data;
+    if (value !== savedValue && !(await onSave(value))) return;
+    // Showing the saved value during editing would remove a space that was just typed.
+    const canShowSavedValue = isEditingFinished || text === value;
+    if (canShowSavedValue && isDraftCurrent()) setDraft('');
+  }
+
+  const onSaveDue = useEffectEvent((isEditingFinished: boolean) => {
+    void saveDraft(isEditingFinished);
+  });
+  useEffect(() => {
+    if (draft === '') return undefined;
+    const timeoutId = setTimeout(() => onSaveDue(false), SAVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [draft]);
+  useEffect(() => () => onSaveDue(true), []);
+
+  return {
+    value: text,
+    error: hasDraft ? error : undefined,
+    onChangeText: (nextText) => setDraft(DRAFT_PREFIX + nextText),
+    onBlur: () => void saveDraft(true),
+  };
+}

@@ -1,0 +1,58 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { Screen } from '@/components/common/Screen';
+import { ContributionLinkButton } from '@/components/reports/editor/ContributionLinkButton';
+import { DetailsTab } from '@/components/reports/editor/DetailsTab';
+import { EditorHeader, type EditorTab } from '@/components/reports/editor/EditorHeader';
+import { IdeaAddBar } from '@/components/reports/editor/IdeaAddBar';
+import { IdeasTab } from '@/components/reports/editor/IdeasTab';
+import { NoCriticismBanner } from '@/components/reports/editor/NoCriticismBanner';
+import { PeopleTab } from '@/components/reports/editor/PeopleTab';
+import { TimerButton } from '@/components/reports/editor/TimerButton';
+import { MissingReport } from '@/components/reports/MissingReport';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useAppSelector } from '@/store/hooks';
+import { selectReportById } from '@/store/selectors/entities';
+import type { Idea, Report } from '@/types/api';
+
+function ReportEditor({ report }: { report: Report }): ReactElement {
+  const hasParticipants = report.participants.length > 0;
+  const [tab, setTab] = useState<EditorTab>(hasParticipants ? 'ideas' : 'details');
+  const listRef = useRef<FlashListRef<Idea>>(null);
+  const hasAddBar = tab === 'ideas' && hasParticipants;
+
+  function scrollToLastIdea(): void {
+    // The list receives the new idea with the next frame's render.
+    requestAnimationFrame(() => listRef.current?.scrollToEnd());
+  }
+
+  return (
+    <Screen
+      avoidsKeyboard={hasAddBar}
+      header={
+        <>
+          <EditorHeader report={report} tab={tab} onTabChange={setTab} />
+          <NoCriticismBanner>
+            {report.status === 'draft' && hasParticipants && (
+              <ContributionLinkButton report={report} />
+            )}
+            <TimerButton reportId={report.id} />
+          </NoCriticismBanner>
+        </>
+      }
+      footer={hasAddBar && <IdeaAddBar report={report} onAdded={scrollToLastIdea} />}
+    >
+      {tab === 'details' && <DetailsTab report={report} onContinue={() => setTab('people')} />}
+      {tab === 'people' && <PeopleTab report={report} onContinue={() => setTab('ideas')} />}
+      {tab === 'ideas' && (
+        <IdeasTab report={report} listRef={listRef} onAddPeople={() => setTab('people')} />
+      )}
+    </Screen>
+  );
+}
+
+export function ReportEditorScreen({ route }: RootScreenProps<'ReportEditor'>): ReactElement {
+  const report = useAppSelector((state) => selectReportById(state, route.params.reportId));
+  return report ? <ReportEditor key={report.id} report={report} /> : <MissingReport />;
+}

@@ -1,0 +1,104 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { FloatingButton } from '@/components/common/FloatingButton';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SearchField } from '@/components/common/SearchField';
+import { SkeletonList } from '@/components/common/Skeleton';
+import { ReportList } from '@/components/reports/list/ReportList';
+import { searchReports } from '@/domain/reportSearch';
+import { useCreateReport } from '@/hooks/useCreateReport';
+import { useRefresh } from '@/hooks/useRefresh';
+import type { TabScreenProps } from '@/navigation/routes';
+import { useAppSelector } from '@/store/hooks';
+import { selectReports } from '@/store/selectors/entities';
+import { selectLoadStatus } from '@/store/selectors/sync';
+
+export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactElement {
+  const reports = useAppSelector(selectReports);
+  const loadStatus = useAppSelector(selectLoadStatus);
+  const { refresh } = useRefresh();
+  const createReport = useCreateReport();
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const matches = useMemo(() => searchReports(reports, deferredQuery), [reports, deferredQuery]);
+  const isSearching = query !== null;
+  const isEmpty = reports.length === 0 && loadStatus === 'loaded';
+  const createAction = {
+    label: 'New report',
+    icon: 'add',
+    onPress: () => void createReport(),
+  } as const;
+
+  function renderBody(): ReactElement {
+    if (matches.length > 0) return <ReportList matches={matches} />;
+    if (reports.length > 0) {
+      return (
+        <EmptyState
+          illustration="search"
+          title="Nothing found"
+          message="No title, problem or idea has all of those words. Try fewer."
+        />
+      );
+    }
+    if (loadStatus === 'loading') return <SkeletonList />;
+    if (loadStatus === 'failed') {
+      return (
+        <ErrorState
+          title="Your reports didn’t load"
+          message="Check your connection. You can still start a new report."
+          onRetry={refresh}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        illustration="ideas"
+        title="No reports yet – start your first brainstorm"
+        message="Name a problem, add the people in the room and write down every idea."
+        action={createAction}
+      />
+    );
+  }
+
+  const header = (
+    <ScreenHeader
+      title="Reports"
+      actions={
+        <>
+          <IconButton
+            icon="archive-outline"
+            label="Recently deleted"
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          />
+          {(reports.length > 0 || isSearching) && (
+            <IconButton
+              icon={isSearching ? 'close' : 'search-outline'}
+              label={isSearching ? 'Close search' : 'Search reports'}
+              onPress={() => setQuery(isSearching ? null : '')}
+            />
+          )}
+        </>
+      }
+    >
+      {isSearching && (
+        <SearchField
+          label="Search titles and ideas"
+          value={query}
+          onChangeText={setQuery}
+          autoFocus
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {renderBody()}
+      {!isEmpty && !isSearching && <FloatingButton {...createAction} />}
+    </Screen>
+  );
+}
