@@ -1,6 +1,6 @@
 import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 
-import { getContributions, groupIdeas, type IdeaGroup } from './ideaGroups';
+import { getContributions, getShortName, groupIdeas, type IdeaGroup } from './ideaGroups';
 
 const maya = buildParticipant({ name: 'Maya' });
 const dev = buildParticipant({ name: 'Dev' });
@@ -49,5 +49,16 @@ describe('groupIdeas', () => {
 describe('getContributions', () => {
   it('counts the ideas of every participant', () => {
     expect(getContributions(report).map(({ ideaCount }) => ideaCount)).toEqual([1, 3, 0]);
+  });
+});
+
+describe('getShortName', () => {
+  it('uses the first name unless another participant shares it', () => {
+    const team = ['Maya Ortiz', 'Maya Chen', 'Dev Rao'].map((name) => buildParticipant({ name }));
+    expect(team.map((participant) => getShortName(team, participant))).toEqual([
+      'Maya Ortiz',
+      'Maya Chen',
+      'Dev',
+    ]);
   });
 });
