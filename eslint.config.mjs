@@ -76,6 +76,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       'import/no-restricted-paths': restrictPaths([developmentZone]),
+      // Playwright reads a fixture's dependencies from its destructured parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
 );

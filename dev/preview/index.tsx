@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { App } from '@/App';
+import type { DeviceServices } from '@/device/DeviceServices';
+
+import { PhoneFrame } from './frame/PhoneFrame';
+import './palette.css';
+import { previewSettings } from './settings';
+import { DatePicker } from './standIns/DatePicker';
+import { createPdf, sharePdf } from './standIns/pdfSharing';
+import { shareLink } from './standIns/linkSharing';
+import { tokenStorage } from './standIns/tokenStorage';
+
+const deviceServices: DeviceServices = { tokenStorage, DatePicker, createPdf, sharePdf, shareLink };
+
+function PreviewApp(): ReactElement {
+  return <App apiUrl={previewSettings.apiUrl} deviceServices={deviceServices} />;
+}
+
+// The frame loads this page again in a phone-sized iframe, where the query no longer matches.
+const isDesktopWindow = window.matchMedia('(min-width: 800px) and (pointer: fine)').matches;
+
+registerRootComponent(isDesktopWindow ? PhoneFrame : PreviewApp);

@@ -1,0 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 100;
+
+/** Polls `getValue` and resolves with its first truthy result. */
+export async function waitUntil<Value>(
+  description: string,
+  getValue: () => Value | Promise<Value>,
+  timeoutMs = 60_000,
+): Promise<NonNullable<Value>> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}`);
+}
