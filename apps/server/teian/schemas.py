@@ -9,15 +9,11 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Fie
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 
-# Whitespace and the zero-width characters that pasted text carries at its ends.
-TRIMMED_CHARACTERS = (
-    "\t\n \u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a"
-    "\u200b\u200c\u200d\u200e\u200f\u202f\u205f\u2060\u3000\ufeff"
-)
 LINE_BREAK = re.compile(r"\r\n|[\r\v\f\x85\u2028\u2029]")
-# Includes NUL, which PostgreSQL cannot store.
-CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
-LINE_BREAKS_AND_TABS = re.compile(r"[\n\t]+")
+NO_BREAK_SPACE = re.compile(r"[\u00a0\u202f]")
+# Includes NUL, which PostgreSQL cannot store. Persian and emoji need U+200C and U+200D.
+INVISIBLE_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\u2060\ufeff]")
+VISIBLE_SPAN = re.compile(r"[^\s\u200c-\u200f](.*[^\s\u200c-\u200f])?", re.DOTALL)
 SUPPORTED_YEARS = range(1900, 3000)
 
 
@@ -35,12 +31,14 @@ class ApiSchema(BaseModel):
 def normalize_multiline_text(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return CONTROL_CHARACTER.sub("", LINE_BREAK.sub("\n", value)).strip(TRIMMED_CHARACTERS)
+    text = NO_BREAK_SPACE.sub(" ", LINE_BREAK.sub("\n", value))
+    trimmed = VISIBLE_SPAN.search(INVISIBLE_CHARACTER.sub("", text))
+    return trimmed.group() if trimmed else ""
 
 
 def normalize_single_line_text(value: object) -> object:
     text = normalize_multiline_text(value)
-    return LINE_BREAKS_AND_TABS.sub(" ", text) if isinstance(text, str) else text
+    return " ".join(text.split()) if isinstance(text, str) else text
 
 
 def normalize_email_address(address: str) -> str:

@@ -146,3 +146,9 @@ def create_client(app, settings, session_factory):
 @pytest.fixture
 def client(create_client):
     return create_client("owner@example.com")
+
+
+@pytest.fixture
+def assignee_client(create_client):
+    """The assignee of the items that tests.factories creates by default."""
+    return create_client("assignee@example.com", display_name="Sam Okafor")

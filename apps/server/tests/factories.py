@@ -3,7 +3,10 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from teian.clock import get_current_time
+from teian.emails.models import EmailJob
 
 RED = "#DC2626"
 BLUE = "#2563EB"
@@ -90,3 +93,7 @@ def create_action_item(client, status="todo", **fields):
     for to_status in STATUS_ORDER[1 : STATUS_ORDER.index(status) + 1]:
         item = move_action_item(client, item, to_status, **edit_time)
     return item
+
+
+def list_email_recipients(session, kind):
+    return sorted(session.scalars(select(EmailJob.recipient).where(EmailJob.kind == kind)))

@@ -1,0 +1,95 @@
+import pytest
+
+from teian.action_items import responses as action_item_responses
+from tests.factories import (
+    add_idea,
+    add_participant,
+    create_action_item,
+    create_report,
+    read_error,
+    read_json,
+)
+
+
+def pull(client, path, **parameters):
+    return read_json(client.get(path, params=parameters))
+
+
+def pull_all_pages(client, path, first_page, **parameters):
+    pages = [first_page]
+    while page_token := pages[-1]["nextPageToken"]:
+        pages.append(pull(client, path, pageToken=page_token, **parameters))
+    return [item for page in pages for item in page["items"]]
+
+
+@pytest.fixture
+def _small_pages(monkeypatch):
+    monkeypatch.setattr(action_item_responses, "PAGE_SIZE", 2)
+
+
+@pytest.mark.parametrize("path", ["/reports", "/action-items"])
+def test_new_account_pulls_nothing_of_other_users(client, create_client, path):
+    other_client = create_client()
+    create_report(other_client)
+    create_action_item(other_client)
+
+    assert pull(client, path) == {"revision": 0, "nextPageToken": None, "items": []}
+
+
+def test_pull_returns_only_what_changed_since_the_revision(client):
+    changed_report, _ = create_report(client), create_report(client)
+    participant = add_participant(client, changed_report)
+    revision = pull(client, "/reports")["revision"]
+    idea = add_idea(client, participant)
+
+    [report] = pull(client, "/reports", sinceRevision=revision)["items"]
+
+    assert (report["id"], report["ideas"]) == (changed_report["id"], [idea])
+
+
+def test_pull_from_the_latest_revision_is_empty(client):
+    create_action_item(client)
+    revision = pull(client, "/action-items")["revision"]
+
+    assert pull(client, "/action-items", sinceRevision=revision)["items"] == []
+
+
+def test_pull_returns_a_deleted_entity_whole(client):
+    item = create_action_item(client)
+    deleted_item = read_json(client.delete(f"/action-items/{item['id']}"))
+
+    assert pull(client, "/action-items", sinceRevision=item["revision"])["items"] == [deleted_item]
+
+
+@pytest.mark.usefixtures("_small_pages")
+def test_pages_cover_entities_that_share_a_revision(client):
+    report = create_report(client)
+    item_ids = [create_action_item(client, reportId=report["id"])["id"] for _ in range(5)]
+    read_json(client.delete(f"/reports/{report['id']}"))
+
+    items = pull_all_pages(client, "/action-items", pull(client, "/action-items"))
+
+    assert [item["id"] for item in items] == sorted(item_ids)
+
+
+@pytest.mark.usefixtures("_small_pages")
+def test_entity_that_changes_between_pages_appears_again(client):
+    first_item, *_ = [create_action_item(client) for _ in range(3)]
+    first_page = pull(client, "/action-items")
+    read_json(client.patch(f"/action-items/{first_item['id']}", json={"title": "Renamed"}))
+
+    items = pull_all_pages(client, "/action-items", first_page)
+
+    assert [item["title"] for item in items] == [first_item["title"]] * 3 + ["Renamed"]
+
+
+@pytest.mark.parametrize("since_revision", [1, 2**70])
+def test_cursor_ahead_of_the_server_returns_410(client, since_revision):
+    response = client.get("/reports", params={"sinceRevision": since_revision})
+
+    assert read_error(response) == (410, "cursor_expired")
+
+
+@pytest.mark.parametrize("parameters", [{"sinceRevision": -1}, {"pageToken": "1-x"}])
+def test_malformed_cursor_returns_422(client, parameters):
+    assert read_error(client.get("/reports", params=parameters)) == (422, "validation_failed")
