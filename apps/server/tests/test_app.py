@@ -26,7 +26,9 @@ def test_validation_error_names_the_field_and_the_limit_but_not_the_text(client)
 
 @pytest.mark.parametrize("content", [b"{", b"\xff\xfe\xfd", b"[]", b""])
 def test_malformed_body_is_refused(client, content):
-    response = client.post("/reports", content=content, headers={"Content-Type": "application/json"})
+    response = client.post(
+        "/reports", content=content, headers={"Content-Type": "application/json"}
+    )
 
     assert response.is_client_error
     assert response.json()["code"] == "validation_failed"

@@ -28,7 +28,11 @@ def post_comment(client, item, **fields):
 
 
 def test_created_item_is_in_todo_with_the_given_fields(client):
-    fields = {"description": "Now", "dueDate": "2027-03-01", "reportId": create_report(client)["id"]}
+    fields = {
+        "description": "Now",
+        "dueDate": "2027-03-01",
+        "reportId": create_report(client)["id"],
+    }
 
     item = create_action_item(client, **fields)
 
@@ -50,7 +54,10 @@ def test_create_queues_one_email_per_assignee(client, session):
 
 
 def test_addresses_that_differ_in_case_or_whitespace_are_one_assignee(client, session):
-    assignees = [{"email": "Line.Lead@Example.com"}, {"email": " line.lead@example.com ", "name": "Li"}]
+    assignees = [
+        {"email": "Line.Lead@Example.com"},
+        {"email": " line.lead@example.com ", "name": "Li"},
+    ]
 
     [assignment] = create_action_item(client, assignees=assignees)["assignments"]
 

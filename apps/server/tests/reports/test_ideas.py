@@ -29,7 +29,9 @@ def participant(client, report):
 
 
 def post_idea(client, report, participant, **fields):
-    return client.post(f"/reports/{report['id']}/ideas", json=build_idea_body(participant, **fields))
+    return client.post(
+        f"/reports/{report['id']}/ideas", json=build_idea_body(participant, **fields)
+    )
 
 
 def get_path(idea):

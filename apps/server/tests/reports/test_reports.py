@@ -41,7 +41,7 @@ def test_title_length_counts_code_points_after_trimming(client):
 
 
 def test_text_is_stored_literally(client):
-    problem = "Öl → prüfen\n检查皮带 فحص الحزام <b>\"2\"</b> \\ '; %s"
+    problem = 'Öl → prüfen\n检查皮带 فحص الحزام <b>"2"</b> \\ \'; %s'
 
     assert create_report(client, problem=problem)["problem"] == problem
 

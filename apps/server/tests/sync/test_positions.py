@@ -80,13 +80,12 @@ def count_renumbered_rows(list_length, insert_count, choose_index):
     return renumbered_count
 
 
-@pytest.mark.parametrize("list_length", [50, 5000])
 @pytest.mark.parametrize(
     "choose_index",
     [lambda _: 1, lambda count: 1 + count, lambda count: random.Random(count).randint(1, 3)],
     ids=["at one index", "before one card", "near the top"],
 )
-def test_inserts_renumber_few_rows_whatever_the_list_length(list_length, choose_index):
-    insert_count = 2000
+def test_renumbered_row_count_does_not_depend_on_the_list_length(choose_index):
+    counts = [count_renumbered_rows(length, 2000, choose_index) for length in (50, 5000)]
 
-    assert count_renumbered_rows(list_length, insert_count, choose_index) < 5 * insert_count
+    assert counts[0] == counts[1] > 0
