@@ -85,10 +85,11 @@ export class SyncWorker {
   }
 
   /** Moves the mutation that keeps failing to "Unsaved changes" and resumes the queue. */
-  async skipBlockedMutation(): Promise<void> {
+  async skipBlockedMutation(id: string): Promise<void> {
     await this.runTask(async () => {
       const change = selectBlockedChange(this.session.getState());
-      if (change && !this.session.isClosed) await this.session.rejectMutation(change);
+      // A retry may have succeeded since the user tapped.
+      if (change?.id === id) await this.session.rejectMutation(change);
     });
     void this.synchronize();
   }

@@ -37,6 +37,13 @@ export function getMutationSummary(type: Mutation['type']): string {
   return MUTATION_LABELS[type].summary;
 }
 
+export function getRejectionReason({ errorCode, mutationType }: UnsavedChange): string {
+  if (errorCode !== 'not_found') return getErrorCodeMessage(errorCode);
+  if (mutationType === 'assignedItem/finishWork') return 'It is no longer assigned to you.';
+  if (mutationType === 'idea/create') return 'Its person is no longer in the report.';
+  return 'It was deleted on another device.';
+}
+
 function describeFailedAction({ mutationType, subjectTitle }: UnsavedChange): string {
   const { summary, verb } = MUTATION_LABELS[mutationType];
   if (subjectTitle === null) return `Couldn’t save your ${summary.toLowerCase()}.`;
@@ -48,7 +55,7 @@ export function buildRejectionMessage(first: UnsavedChange, others: UnsavedChang
   const hasText = [first, ...others].some((change) => change.text !== '');
   return [
     describeFailedAction(first),
-    getErrorCodeMessage(first.errorCode),
+    getRejectionReason(first),
     others.length > 0 && `${formatCount(others.length, 'more change')} didn’t save either.`,
     hasText && 'Your text is in Profile › Unsaved changes.',
   ]

@@ -35,8 +35,8 @@ export function enqueueMutation(input: MutationInput): AppThunk<Promise<boolean>
   });
 }
 
-export function skipBlockedMutation(): AppThunk<Promise<boolean>> {
-  return runStorageTask((dispatch) => dispatch(getSyncWorker()).skipBlockedMutation());
+export function skipBlockedMutation(id: string): AppThunk<Promise<boolean>> {
+  return runStorageTask((dispatch) => dispatch(getSyncWorker()).skipBlockedMutation(id));
 }
 
 export function discardUnsavedChanges(ids: string[]): AppThunk<Promise<boolean>> {
