@@ -3,6 +3,9 @@ interface Positioned {
   position: number;
 }
 
+/** The position of an entity that the server has not stored yet. */
+export const UNASSIGNED_POSITION = Number.MAX_SAFE_INTEGER;
+
 /** Returns a copy in the server's order: by position, then by id. */
 export function sortByPosition<Entity extends Positioned>(entities: Entity[]): Entity[] {
   return [...entities].sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
@@ -20,9 +23,4 @@ export function moveBefore<Entity extends { id: string }>(
   const beforeIndex = result.findIndex((entity) => entity.id === beforeId);
   result.splice(beforeIndex === -1 ? result.length : beforeIndex, 0, movedEntity);
   return result;
-}
-
-/** Returns a position that sorts after every one of `entities`. */
-export function getNextPosition(entities: Positioned[]): number {
-  return entities.reduce((maximum, entity) => Math.max(maximum, entity.position), 0) + 1;
 }

@@ -1,4 +1,4 @@
-import { getNextPosition, moveBefore } from '@/domain/positions';
+import { moveBefore, UNASSIGNED_POSITION } from '@/domain/positions';
 import type { ActionItem, AssigneeInput, Assignment } from '@/types/api';
 
 import { appendIfAbsent, assignChanges, findById, updateById } from './collections';
@@ -30,18 +30,18 @@ function buildAssignments(
 }
 
 function createActionItem(
-  data: UserData,
   mutation: MutationOfType<'actionItem/create'>,
+  ownerId: string,
 ): ActionItem {
   return {
     id: mutation.actionItemId,
-    ownerId: data.user?.id ?? '',
+    ownerId,
     reportId: mutation.reportId,
     title: mutation.title,
     description: mutation.description,
     dueDate: mutation.dueDate,
     status: 'todo',
-    position: getNextPosition(data.actionItems),
+    position: UNASSIGNED_POSITION,
     acknowledged: false,
     acknowledgedAt: null,
     workFinished: false,
@@ -132,7 +132,7 @@ function moveWithinColumn(items: ActionItem[], id: string, beforeId: string | nu
 
 export function applyActionItemMutation(data: UserData, mutation: ActionItemMutation): UserData {
   if (mutation.type === 'actionItem/create') {
-    const item = createActionItem(data, mutation);
+    const item = createActionItem(mutation, data.user?.id ?? '');
     return { ...data, actionItems: appendIfAbsent(data.actionItems, item) };
   }
   const { actionItemId: id } = mutation;

@@ -1,4 +1,4 @@
-import { getNextPosition, moveBefore } from '@/domain/positions';
+import { moveBefore, UNASSIGNED_POSITION } from '@/domain/positions';
 import type { Idea, Report } from '@/types/api';
 
 import { appendIfAbsent, assignChanges, findById, removeById, updateById } from './collections';
@@ -54,7 +54,7 @@ function addIdea(report: Report, mutation: MutationOfType<'idea/create'>): Repor
     participantId,
     text,
     sectionLabel: null,
-    position: getNextPosition(report.ideas),
+    position: UNASSIGNED_POSITION,
     createdAt: updatedAt,
     updatedAt,
   };

@@ -15,6 +15,8 @@ export interface UnsavedChange {
   text: string;
   errorCode: ApiErrorCode;
   editedAt: string;
+  /** Orders the changes of one millisecond, such as a pasted list of ideas. */
+  sequenceNumber: number;
 }
 
 function getSubjectTitle(view: UserData, mutation: Mutation): string | undefined {
@@ -70,5 +72,6 @@ export function createUnsavedChange(
     text: getTypedFields(mutation).filter(Boolean).join('\n'),
     errorCode,
     editedAt: mutation.updatedAt,
+    sequenceNumber: mutation.sequenceNumber,
   };
 }

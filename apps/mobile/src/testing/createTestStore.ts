@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
+import type { AxiosAdapter } from 'axios';
 
 import { sortByPosition } from '@/domain/positions';
 import { createId } from '@/domain/ids';
@@ -10,6 +10,7 @@ import type { KeyValueStorage } from '@/sync/storage/keyValueStorage';
 import { EMPTY_USER_DATA, type UserData } from '@/sync/userData';
 
 import { buildUser } from './factories';
+import { rejectWithNetworkError } from './httpResponses';
 import { createMemoryTokenStorage, MemoryStorage } from './MemoryStorage';
 
 export interface TestStoreOptions extends Partial<UserData> {
@@ -18,13 +19,9 @@ export interface TestStoreOptions extends Partial<UserData> {
   storage?: KeyValueStorage;
 }
 
-function rejectRequest(): Promise<never> {
-  return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
-}
-
 /** Returns a real store whose worker is not started, so mutations stay in the queue. */
 export function createTestStore({
-  adapter = rejectRequest,
+  adapter = rejectWithNetworkError,
   storage = new MemoryStorage(),
   user = buildUser(),
   ...lists

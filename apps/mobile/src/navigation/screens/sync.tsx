@@ -1,1 +1,5 @@
-export const syncScreens = <></>;
+import { UnsavedChangesScreen } from '@/screens/sync/UnsavedChangesScreen';
+
+import { Stack } from '../navigators';
+
+export const syncScreens = <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />;

@@ -85,7 +85,9 @@ export function UnsavedChangesScreen(): ReactElement {
       <ConfirmDialog
         isVisible={idsToDiscard.length > 0}
         title={
-          idsToDiscard.length > 1 ? `Discard ${idsToDiscard.length} changes?` : 'Discard this change?'
+          idsToDiscard.length > 1
+            ? `Discard ${idsToDiscard.length} changes?`
+            : 'Discard this change?'
         }
         message="The text is removed from this phone and can’t be recovered."
         confirmLabel="Discard"

@@ -28,7 +28,8 @@ export async function readStoredState(storage: UserStorage): Promise<StoredState
     cache,
     mutations: [...mutations.values()].sort((a, b) => a.sequenceNumber - b.sequenceNumber),
     unsavedChanges: [...unsavedChanges.values()].sort(
-      (a, b) => Date.parse(a.editedAt) - Date.parse(b.editedAt),
+      (a, b) =>
+        Date.parse(a.editedAt) - Date.parse(b.editedAt) || a.sequenceNumber - b.sequenceNumber,
     ),
     drafts: Object.fromEntries(drafts),
   };

@@ -1,0 +1,82 @@
+import { selectActionItems, selectReports } from '@/store/selectors/entities';
+import { buildActionItem, buildIdea, buildParticipant, buildReport } from '@/testing/factories';
+import { buildErrorResponse } from '@/testing/httpResponses';
+import { createSyncedDevice } from '@/testing/StubApi';
+
+const getIds = (entities: { id: string }[]) => entities.map(({ id }) => id);
+
+it('keeps a report made offline visible through an empty pull, then uploads it', async () => {
+  const { api, device } = await createSyncedDevice();
+  const { id: reportId, title, problem, sessionDate, facilitatorName, sections } = buildReport();
+  const fields = { reportId, title, problem, sessionDate, facilitatorName, sections };
+  api.answerWrites(buildErrorResponse(500, 'internal_error'));
+
+  await device.enqueueMutations({ type: 'report/create', ...fields });
+  expect(api.requests).toContainEqual(expect.objectContaining({ method: 'get', url: '/reports' }));
+  expect(getIds(selectReports(device.state))).toEqual([reportId]);
+  api.handler = null;
+  await device.worker.synchronize();
+
+  expect(getIds(device.state.data.snapshot.reports)).toEqual([reportId]);
+});
+
+it('follows page tokens and keeps the later version of an entity that is on two pages', async () => {
+  const { api, device } = await createSyncedDevice();
+  const [first, second] = [buildActionItem(), buildActionItem()];
+  api.handler = ({ url, params }) => {
+    if (url !== '/action-items') return undefined;
+    const data = params.pageToken
+      ? { items: [second, { ...first, title: 'Renamed' }], revision: 9, nextPageToken: null }
+      : { items: [first], revision: 8, nextPageToken: 'next' };
+    return { status: 200, data };
+  };
+
+  await device.worker.synchronize();
+
+  expect(selectActionItems(device.state)).toEqual([{ ...first, title: 'Renamed' }, second]);
+  expect(device.state.data.cursors?.actionItems).toBe(9);
+});
+
+it('reloads after an expired cursor and drops purged entities from storage too', async () => {
+  const [keptItem, purgedItem] = [buildActionItem(), buildActionItem()];
+  const { api, device } = await createSyncedDevice({ actionItems: [keptItem, purgedItem] });
+  api.actionItems = [keptItem];
+  api.handler = ({ params }) =>
+    params?.sinceRevision > 0 ? buildErrorResponse(410, 'cursor_expired') : undefined;
+
+  await device.worker.synchronize();
+  await device.launch();
+
+  expect(selectActionItems(device.state)).toEqual([keptItem]);
+});
+
+it('orders ideas with equal positions by id', async () => {
+  const ideas = ['c', 'a', 'b'].map((id) => buildIdea({ id, position: 1 }));
+
+  const { device } = await createSyncedDevice({ reports: [buildReport({ ideas })] });
+
+  expect(getIds(selectReports(device.state)[0]!.ideas)).toEqual(['a', 'b', 'c']);
+});
+
+it('changes neither the view nor storage when nothing changed on the server', async () => {
+  const report = buildReport({ participants: [buildParticipant()], ideas: [buildIdea()] });
+  const { device } = await createSyncedDevice({
+    reports: [report],
+    actionItems: [buildActionItem()],
+  });
+  const { view } = device.state.data;
+  const multiSet = jest.spyOn(device.storage, 'multiSet');
+
+  await device.worker.synchronize();
+
+  expect(device.state.data.view).toBe(view);
+  expect(multiSet).not.toHaveBeenCalled();
+});
+
+it('does not ask for assigned items while the address is unverified', async () => {
+  const { api, device } = await createSyncedDevice();
+
+  await device.worker.synchronize();
+
+  expect(api.requests.map(({ url }) => url)).not.toContain('/action-items/assigned');
+});

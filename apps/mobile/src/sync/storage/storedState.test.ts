@@ -1,0 +1,148 @@
+import { selectActionItems, selectReports } from '@/store/selectors/entities';
+import { updatePreferences } from '@/store/slices/preferences';
+import { signOut } from '@/store/thunks/session';
+import { enqueueMutation, saveDraft } from '@/store/thunks/sync';
+import { buildActionItem, buildIdea, buildReport } from '@/testing/factories';
+import { rejectWithNetworkError } from '@/testing/httpResponses';
+import { createSyncedDevice, type StubApi } from '@/testing/StubApi';
+import type { TestDevice } from '@/testing/TestDevice';
+
+import type { MutationInput } from '../mutations';
+
+const item = buildActionItem();
+
+function buildRename(title: string): MutationInput {
+  return { type: 'actionItem/update', actionItemId: item.id, changes: { title } };
+}
+
+function failNextRead({ storage }: TestDevice, collection: string) {
+  const multiGet = storage.multiGet.bind(storage);
+  const spy = jest.spyOn(storage, 'multiGet').mockImplementation(async (keys) => {
+    if (!keys[0]?.includes(`/${collection}/`)) return multiGet(keys);
+    spy.mockRestore();
+    throw new Error('SQLITE_IOERR');
+  });
+}
+
+function getSinceRevision(api: StubApi) {
+  return api.requests.findLast(({ url }) => url === '/action-items')?.params.sinceRevision;
+}
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+it('loads 10 reports of 500 maximal ideas although no value above 2 MB is readable', async () => {
+  const buildIdeas = () => Array.from({ length: 500 }, () => buildIdea({ text: '🔧'.repeat(500) }));
+  const reports = Array.from({ length: 10 }, () => buildReport({ ideas: buildIdeas() }));
+  const { device } = await createSyncedDevice({ reports });
+
+  await device.launch();
+
+  expect(selectReports(device.state).map(({ ideas }) => ideas.length)).toEqual(Array(10).fill(500));
+});
+
+it('opens on cached data and the queue, in order, without a request', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  api.handler = rejectWithNetworkError;
+  const renames = Array.from({ length: 12 }, (_, index) => buildRename(`Title ${index}`));
+  await device.enqueueMutations(...renames.slice(0, 6));
+  await device.launch();
+  await device.enqueueMutations(...renames.slice(6));
+  api.requests.length = 0;
+
+  await device.launch();
+
+  expect(device.state.data.mutations).toMatchObject(renames);
+  expect(selectActionItems(device.state)).toMatchObject([{ title: 'Title 11' }]);
+  expect(api.requests).toEqual([]);
+});
+
+it('resolves false and shows nothing but a toast if a mutation cannot be stored', async () => {
+  const { device } = await createSyncedDevice({ actionItems: [item] });
+  jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  const isStored = await device.store.dispatch(enqueueMutation(buildRename('Renamed')));
+
+  expect(isStored).toBe(false);
+  expect(selectActionItems(device.state)).toEqual([item]);
+  expect(device.state.toast.current?.message).toMatch(/^Couldn’t save on this phone/);
+});
+
+it('pulls everything again after a failed cache read', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  failNextRead(device, 'actionItems');
+
+  await device.launch();
+  await device.worker.synchronize();
+
+  expect(getSinceRevision(api)).toBe(0);
+  expect(selectActionItems(device.state)).toEqual([item]);
+});
+
+it('does not store a cursor whose entities could not be stored', async () => {
+  const { api, device } = await createSyncedDevice();
+  const page = { items: [item], revision: 8, nextPageToken: null };
+  api.handler = ({ url }) => (url === '/action-items' ? { status: 200, data: page } : undefined);
+  jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await device.worker.synchronize();
+
+  await device.launch();
+  await device.worker.synchronize();
+
+  expect(getSinceRevision(api)).toBe(7);
+});
+
+it('leaves storage untouched if the queue cannot be read, so the next launch has it', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  api.handler = rejectWithNetworkError;
+  await device.enqueueMutations(buildRename('Renamed'));
+  failNextRead(device, 'mutations');
+
+  await device.launch();
+  expect(device.isSignedIn).toBe(false);
+  await device.launch();
+
+  expect(selectActionItems(device.state)).toMatchObject([{ title: 'Renamed' }]);
+});
+
+it('keeps a draft across a restart until it is emptied', async () => {
+  const { device } = await createSyncedDevice();
+  device.store.dispatch(saveDraft('idea:1', 'Half a thou'));
+  device.store.dispatch(saveDraft('idea:2', 'Sent'));
+  device.store.dispatch(saveDraft('idea:2', ''));
+
+  await device.launch();
+
+  expect(device.state.drafts).toEqual({ 'idea:1': 'Half a thou' });
+});
+
+it('removes the user’s data at an offline sign-out and ignores later writes', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  api.handler = rejectWithNetworkError;
+  await device.enqueueMutations(buildRename('Renamed'));
+  device.store.dispatch(updatePreferences({ theme: 'dark', readArticleIds: ['rules'] }));
+
+  await device.store.dispatch(signOut());
+  device.store.dispatch(saveDraft('idea:1', 'Flushed by a closing screen'));
+
+  expect((await device.storage.getAllKeys()).filter((key) => key.startsWith('v1/'))).toEqual([]);
+  expect(await device.tokenStorage.getToken()).toBeNull();
+  expect(device.state.preferences).toMatchObject({ theme: 'dark', readArticleIds: [] });
+});
+
+it('drops a pull that finishes after another user has signed in', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  let releaseResponses = () => {};
+  const release = new Promise<undefined>(
+    (resolve) => (releaseResponses = () => resolve(undefined)),
+  );
+  api.handler = ({ method }) => (method === 'get' ? release : undefined);
+  const latePull = device.worker.synchronize();
+  await device.store.dispatch(signOut());
+  api.user = { ...api.user, id: 'user-2' };
+  await device.signIn({ email: 'omar@example.com', password: 'password' });
+
+  releaseResponses();
+  await latePull;
+
+  expect(selectActionItems(device.state)).toEqual([]);
+});
