@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { Tab } from '@/navigation/navigators';
+import { selectActionItems } from '@/store/selectors/entities';
+import { createTestStore, type TestStoreOptions } from '@/testing/createTestStore';
+import { buildActionItem, buildAssignedItem, buildAssignment } from '@/testing/factories';
+import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
+import { renderWithProviders } from '@/testing/renderWithProviders';
+
+import { BoardScreen } from './BoardScreen';
+
+const TIMESTAMP = '2027-01-05T09:00:00Z';
+
+jest.useFakeTimers();
+beforeEach(mockScrollViewTag);
+
+async function renderBoard(data: TestStoreOptions, reportId?: string) {
+  const store = createTestStore(data);
+  renderWithProviders(
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Board" component={BoardScreen} initialParams={{ reportId }} />
+    </Tab.Navigator>,
+    { store },
+  );
+  await screen.findByRole('heading', { name: 'Board' });
+  return () => selectActionItems(store.getState());
+}
+
+function getCard(title: string) {
+  return screen.getByRole('button', { name: new RegExp(`^${title},`) });
+}
+
+async function performAction(title: string, actionName: string) {
+  await act(async () => {
+    fireEvent(getCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
+  });
+}
+
+it('shows the empty state without action items', async () => {
+  await renderBoard({});
+
+  expect(screen.getByText('No action items yet')).toBeOnTheScreen();
+});
+
+it('counts only the assigned items that still wait for work', async () => {
+  await renderBoard({
+    assignedItems: [
+      buildAssignedItem(),
+      buildAssignedItem({ workFinishedAt: TIMESTAMP }),
+      buildAssignedItem({ status: 'done' }),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: 'Assigned to me · 1' })).toBeOnTheScreen();
+});
+
+it('shows all items when the filtered report no longer exists', async () => {
+  await renderBoard({ actionItems: [buildActionItem({ title: 'First' })] }, 'deleted-report');
+
+  expect(getCard('First')).toBeOnTheScreen();
+});
+
+it('offers to show all items when a search matches none', async () => {
+  await renderBoard({ actionItems: [buildActionItem({ title: 'First' })] });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Search' }));
+  fireEvent.changeText(screen.getByLabelText('Search action items'), 'clamps');
+  await userEvent.press(await screen.findByRole('button', { name: 'Show all items' }));
+
+  expect(getCard('First')).toBeOnTheScreen();
+});
+
+it('marks an item acknowledged from its card after the assignee confirms receipt', async () => {
+  const assignments = [buildAssignment({ name: 'Sara', receiptConfirmedAt: TIMESTAMP })];
+  const getItems = await renderBoard({ actionItems: [buildActionItem({ assignments })] });
+  expect(screen.getByText('“I’ve got it” from Sara')).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Mark acknowledged' }));
+
+  expect(getItems()).toMatchObject([{ acknowledged: true, status: 'todo' }]);
+});
+
+describe('accessibility actions', () => {
+  it('offers only the allowed moves', async () => {
+    await renderBoard({
+      actionItems: ['First', 'Second'].map((title) =>
+        buildActionItem({ title, status: 'in_review' }),
+      ),
+    });
+
+    expect(getCard('First')).toHaveProp('accessibilityActions', [
+      { name: 'in_progress', label: 'Send back' },
+      { name: 'done', label: 'Move to Done' },
+      { name: 'down', label: 'Move down' },
+    ]);
+  });
+
+  it('reorders a card', async () => {
+    const getItems = await renderBoard({
+      actionItems: ['First', 'Second', 'Third'].map((title) => buildActionItem({ title })),
+    });
+
+    await performAction('First', 'down');
+
+    expect(getItems().map((item) => item.title)).toEqual(['Second', 'First', 'Third']);
+  });
+
+  it('leaves the card in In Review when Move to Done is cancelled', async () => {
+    const getItems = await renderBoard({
+      actionItems: [buildActionItem({ title: 'First', status: 'in_review' })],
+    });
+
+    await performAction('First', 'done');
+    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(getItems()).toMatchObject([{ status: 'in_review' }]);
+  });
+
+  it('keeps a send back comment when the sheet is closed and opened again', async () => {
+    await renderBoard({ actionItems: [buildActionItem({ title: 'First', status: 'in_review' })] });
+
+    await performAction('First', 'in_progress');
+    fireEvent.changeText(screen.getByLabelText('What needs to change?'), 'Bin 14');
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await performAction('First', 'in_progress');
+
+    expect(screen.getByLabelText('What needs to change?')).toHaveDisplayValue('Bin 14');
+  });
+});
