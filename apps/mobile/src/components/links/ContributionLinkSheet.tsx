@@ -58,7 +58,7 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
         <LinkFact icon="color-palette-outline" text="Ideas appear here in each person's color." />
         <LinkFact
           icon="time-outline"
-          text="The code works for 24 hours, or until you close it or complete the report."
+          text="The code works for 24 hours, or until you turn it off or complete the report."
         />
         {participantNotice}
         <LinkRequestNotice
@@ -83,7 +83,7 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
         Scan to add ideas · {formatCount(report.ideas.length, 'idea')} so far
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
-        Closes: {formatTimestamp(expiresAt)}
+        Closes automatically · {formatTimestamp(expiresAt)}
       </Text>
       {participantNotice}
       <LinkRequestNotice
@@ -92,9 +92,9 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
       />
       <LinkAddress url={url} title={report.title} />
       <RevokeLinkButton
-        label="Close link"
-        question="Close this link?"
-        consequence="Nobody can add ideas with it anymore. The ideas so far stay in the report."
+        label="Stop collecting ideas"
+        question="Stop collecting ideas?"
+        consequence="The code and its link stop working. The ideas so far stay in the report."
         isLoading={isPending}
         onConfirm={() => void sendRequest(revokeContributionLink(reportId))}
       />

@@ -32,7 +32,7 @@ export function RevokeLinkButton({
         isVisible={isConfirming}
         title={question}
         message={consequence}
-        confirmLabel={label}
+        confirmLabel="Turn off link"
         isDestructive
         onConfirm={() => {
           setIsConfirming(false);
