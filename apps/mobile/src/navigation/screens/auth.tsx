@@ -1,9 +1,13 @@
-import { Screen } from '@/components/common/Screen';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 
 import { Stack } from '../navigators';
 
 export const authScreens = (
   <>
-    <Stack.Screen name="SignIn" component={Screen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </>
 );

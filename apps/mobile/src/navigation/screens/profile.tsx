@@ -1,7 +1,14 @@
-import { Screen } from '@/components/common/Screen';
+import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 
-import { Tab } from '../navigators';
+import { Stack, Tab } from '../navigators';
 
-export const profileTab = <Tab.Screen name="Profile" component={Screen} />;
+export const profileTab = <Tab.Screen name="Profile" component={ProfileScreen} />;
 
-export const profileScreens = <></>;
+export const profileScreens = (
+  <>
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
