@@ -10,6 +10,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from teian.api import create_api
 from teian.database import create_database_engine, create_session_factory
 from teian.links.pages import mount_public_pages
+from teian.log_records import install_exception_redaction
 from teian.scheduler import create_scheduler
 from teian.settings import Settings
 
@@ -27,6 +28,7 @@ async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    install_exception_redaction()
     app = create_api(lifespan=run_scheduler)
     app.state.settings = settings
     app.state.engine = create_database_engine(settings)

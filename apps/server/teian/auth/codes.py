@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from teian.auth.models import CodePurpose, EmailCode, User
 from teian.clock import get_current_time
 from teian.database import SessionFactory
+from teian.emails.queue import release_delayed_email_jobs
 from teian.errors import ApiError, ErrorCode
 from teian.settings import Settings
 
@@ -90,5 +91,7 @@ def consume_code(session: Session, email_code: EmailCode) -> User:
     )
     if user is None or deleted_purpose is None:
         raise InvalidCodeError
-    user.email_verified_at = user.email_verified_at or get_current_time()
+    if user.email_verified_at is None:
+        user.email_verified_at = get_current_time()
+        release_delayed_email_jobs(session, user.id)
     return user

@@ -13,8 +13,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 const STEP_NAMES = ['email', 'code', 'password'] as const;
 
 type ResetStep =
-  | { name: 'email' | 'code'; email: string }
-  | { name: 'password'; email: string; code: string };
+  { name: 'email' | 'code'; email: string } | { name: 'password'; email: string; code: string };
 
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>): ReactElement {
   const [step, setStep] = useState<ResetStep>({ name: 'email', email: route.params?.email ?? '' });

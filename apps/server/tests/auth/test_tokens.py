@@ -1,0 +1,85 @@
+from datetime import timedelta
+
+import jwt
+import pytest
+import time_machine
+from sqlalchemy import event, func, select
+
+from teian.auth.cleanup import delete_expired_auth_rows
+from teian.auth.models import AuthSession
+from teian.clock import get_current_time
+from teian.rate_limits.models import RateLimitCounter
+from tests.auth.accounts import create_token_client, post_sign_in, post_sign_up
+from tests.factories import read_error
+
+
+def travel_days(day_count):
+    return time_machine.travel(get_current_time() + timedelta(days=day_count))
+
+
+def count_rows(session, model):
+    return session.scalar(select(func.count()).select_from(model))
+
+
+@pytest.mark.parametrize("authorization", ["", "Bearer", "Bearer a.b.c", "Basic bWF5YTpw"])
+def test_malformed_authorization_returns_401(anonymous_client, authorization):
+    response = anonymous_client.get("/account", headers={"Authorization": authorization})
+
+    assert read_error(response) == (401, "invalid_token")
+
+
+@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+def test_token_without_the_server_signature_returns_401(account_client, session, key, algorithm):
+    token = jwt.encode({"sid": str(session.scalar(select(AuthSession.id)))}, key, algorithm)
+
+    response = account_client.get("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert read_error(response) == (401, "invalid_token")
+
+
+def test_sign_out_revokes_only_its_own_token(app, account_client):
+    other_device = create_token_client(app, post_sign_in(account_client))
+
+    assert account_client.post("/auth/logout").status_code == 204
+
+    assert account_client.get("/account").status_code == 401
+    assert other_device.get("/account").status_code == 200
+
+
+def test_token_expires_after_30_idle_days(account_client):
+    with travel_days(30):
+        assert read_error(account_client.get("/account")) == (401, "invalid_token")
+
+
+def test_request_restarts_the_idle_timeout(account_client):
+    with travel_days(29):
+        account_client.get("/account")
+
+    with travel_days(58):
+        assert account_client.get("/account").status_code == 200
+
+
+def test_authentication_executes_one_select(app, account_client):
+    verbs = []
+
+    def record_verb(_connection, _cursor, statement, *_arguments):
+        verbs.append(statement.split()[0])
+
+    event.listen(app.state.engine, "before_cursor_execute", record_verb)
+    account_client.get("/account")
+    event.remove(app.state.engine, "before_cursor_execute", record_verb)
+
+    assert verbs == ["SELECT"]
+
+
+def test_cleanup_deletes_only_expired_sessions_and_counters(
+    account_client, session, session_factory
+):
+    post_sign_in(account_client, password="incorrect")
+
+    with travel_days(31):
+        post_sign_up(account_client, email="dev@example.com")
+        delete_expired_auth_rows(session_factory)
+
+    assert count_rows(session, AuthSession) == 1
+    assert count_rows(session, RateLimitCounter) == 1

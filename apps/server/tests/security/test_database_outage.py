@@ -1,0 +1,55 @@
+from contextlib import contextmanager
+
+import pytest
+from sqlalchemy import make_url
+
+from tests.conftest import execute_on_server
+from tests.factories import build_report_body, create_report, read_error, read_json
+
+
+@contextmanager
+def disconnect_database(database_url):
+    """Close every connection to the test database and refuse new ones."""
+    name = make_url(database_url).database
+    execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    execute_on_server(
+        f"SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = '{name}'"
+    )
+    try:
+        yield
+    finally:
+        execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("GET", "/health", None),
+        ("GET", "/reports", None),
+        ("POST", "/reports", build_report_body()),
+        ("POST", "/auth/login", {"email": "maya@example.com", "password": "incorrect"}),
+    ],
+)
+def test_request_returns_503_during_an_outage(client, database_url, method, path, body):
+    with disconnect_database(database_url):
+        response = client.request(method, path, json=body)
+
+    assert read_error(response) == (503, "database_unavailable")
+
+
+def test_api_recovers_after_more_failures_than_it_has_connections(client, database_url, settings):
+    report = create_report(client)
+    with disconnect_database(database_url):
+        statuses = {
+            client.get("/reports").status_code for _ in range(settings.database_pool_size * 2)
+        }
+
+    assert statuses == {503}
+    assert read_json(client.get("/reports"))["items"] == [report]
+
+
+def test_first_request_after_a_restart_succeeds(client, database_url):
+    with disconnect_database(database_url):
+        pass
+
+    assert client.get("/reports").status_code == 200
