@@ -1,13 +1,13 @@
 import json
 from datetime import datetime
-from pathlib import Path
 
 import pytest
 
 from teian.quiz.scoring import ANSWER_KEY
 from tests.factories import format_time, generate_id, read_error, read_json
+from tests.shared_cases import CASES_DIRECTORY
 
-SCORING = json.loads((Path(__file__).parents[3] / "test-cases/quiz-scoring.json").read_text())
+SCORING = json.loads((CASES_DIRECTORY / "quiz-scoring.json").read_text(encoding="utf-8"))
 
 
 def post_attempt(client, **fields):

@@ -2,29 +2,21 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/types/limits.generated';
 
-import { countCharacters, normalizeEmail, normalizeLine } from './text';
+import { createTextSchema, emailSchema } from './fieldSchemas';
 
-const { email, password, displayName } = LIMITS.SignUpRequest;
+const { password, displayName } = LIMITS.SignUpRequest;
 
 export const CODE_LENGTH = LIMITS.VerifyConfirmation.code.maxLength;
-export const INVALID_EMAIL_MESSAGE = 'Enter an address like name@company.com.';
 
 function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text.normalize('NFC')).length;
 }
 
-const emailSchema = z
-  .string()
-  .overwrite(normalizeEmail)
-  .min(1, 'Enter your email address.')
-  .max(email.maxLength, INVALID_EMAIL_MESSAGE)
-  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, INVALID_EMAIL_MESSAGE);
-
 const passwordSchema = z
   .string()
   .refine(
     (text) => countUtf8Bytes(text) <= password.maxLength,
-    `That's too long. Use up to ${password.maxLength} characters, or fewer with accents, emoji or other alphabets.`,
+    `That’s too long. Use up to ${password.maxLength} characters, or fewer with accents, emoji or other alphabets.`,
   );
 
 const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
@@ -34,14 +26,10 @@ const newPasswordSchema = passwordSchema.refine(
   `Use at least ${password.minLength} characters.`,
 );
 
-const displayNameSchema = z
-  .string()
-  .overwrite(normalizeLine)
-  .min(displayName.minLength, 'Enter your name.')
-  .refine(
-    (text) => countCharacters(text) <= displayName.maxLength,
-    `Use ${displayName.maxLength} characters or fewer.`,
-  );
+const displayNameSchema = createTextSchema({
+  maxLength: displayName.maxLength,
+  requiredMessage: 'Enter your name.',
+});
 
 const codeSchema = z
   .string()

@@ -11,16 +11,12 @@ import type { z } from 'zod';
 import { ApiError, type ApiErrorCode } from '@/services/apiError';
 import { getErrorMessage } from '@/services/errorMessages';
 
-export type FieldErrorsByCode<Values extends FieldValues> = Partial<
-  Record<ApiErrorCode, { name: FieldPath<Values>; message?: string }>
->;
-
 interface RequestFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<unknown>;
   /** The errors that appear under a field. Every other error becomes `formError`. */
-  fieldErrors?: FieldErrorsByCode<Values>;
+  fieldsByErrorCode?: Partial<Record<ApiErrorCode, FieldPath<Values>>>;
 }
 
 interface RequestForm<Values extends FieldValues> extends UseFormReturn<Values, unknown, Values> {
@@ -34,7 +30,7 @@ export function useRequestForm<Values extends FieldValues>({
   schema,
   defaultValues,
   sendRequest,
-  fieldErrors = {},
+  fieldsByErrorCode = {},
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const form = useForm<Values, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, errors } = form.formState;
@@ -43,9 +39,12 @@ export function useRequestForm<Values extends FieldValues>({
     try {
       await sendRequest(values);
     } catch (error) {
-      const fieldError = error instanceof ApiError ? fieldErrors[error.code] : undefined;
-      const message = fieldError?.message ?? getErrorMessage(error);
-      form.setError(fieldError?.name ?? 'root', { message }, { shouldFocus: true });
+      const fieldName = error instanceof ApiError ? fieldsByErrorCode[error.code] : undefined;
+      form.setError(
+        fieldName ?? 'root',
+        { message: getErrorMessage(error) },
+        { shouldFocus: true },
+      );
     }
   }
 

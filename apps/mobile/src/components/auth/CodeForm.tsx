@@ -22,7 +22,7 @@ export function CodeForm({ submitLabel, submitCode, requestCode }: CodeFormProps
     schema: codeFormSchema,
     defaultValues: { code: '' },
     sendRequest: ({ code }) => submitCode(code),
-    fieldErrors: { invalid_code: { name: 'code' } },
+    fieldsByErrorCode: { invalid_code: 'code' },
   });
 
   return (

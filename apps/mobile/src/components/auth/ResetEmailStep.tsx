@@ -7,7 +7,7 @@ import { useRequestForm } from '@/hooks/useRequestForm';
 import { useAppDispatch } from '@/store/hooks';
 import { requestPasswordReset } from '@/store/thunks/session';
 
-import { EMAIL_FIELD, INVALID_EMAIL_ERROR } from './credentialFields';
+import { EMAIL_FIELD } from './credentialFields';
 import { FormCard } from './FormCard';
 import { FormError } from './FormError';
 
@@ -25,13 +25,12 @@ export function ResetEmailStep({ initialEmail, onCodeSent }: ResetEmailStepProps
       await dispatch(requestPasswordReset({ email }));
       onCodeSent(email);
     },
-    fieldErrors: { validation_failed: INVALID_EMAIL_ERROR },
   });
 
   return (
     <FormCard
-      title="What's your email?"
-      description="We'll send you a code that lets you choose a new password."
+      title="What’s your email?"
+      description="We’ll send you a code that lets you choose a new password."
     >
       <FormTextField
         {...EMAIL_FIELD}

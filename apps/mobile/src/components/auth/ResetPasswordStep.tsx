@@ -39,13 +39,13 @@ export function ResetPasswordStep({
         onCodeExpired();
       }
     },
-    fieldErrors: { password_too_common: { name: 'password' } },
+    fieldsByErrorCode: { password_too_common: 'password' },
   });
 
   return (
     <FormCard
       title="Choose a new password"
-      description="You'll be signed in here, and signed out on your other devices."
+      description="You’ll be signed in here, and signed out on your other devices."
     >
       <FormTextField
         {...NEW_PASSWORD_FIELD}

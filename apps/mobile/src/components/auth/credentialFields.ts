@@ -1,5 +1,5 @@
 import type { TextFieldProps } from '@/components/forms/TextField';
-import { CODE_LENGTH, INVALID_EMAIL_MESSAGE } from '@/domain/accountSchemas';
+import { CODE_LENGTH } from '@/domain/accountSchemas';
 import { LIMITS } from '@/types/limits.generated';
 
 const { password, displayName } = LIMITS.SignUpRequest;
@@ -17,7 +17,7 @@ export const NAME_FIELD = {
 export const EMAIL_FIELD = {
   label: 'Email',
   icon: 'mail-outline',
-  placeholder: 'name@company.com',
+  placeholder: 'name@example.com',
   inputMode: 'email',
   autoCapitalize: 'none',
   autoComplete: 'email',
@@ -45,13 +45,10 @@ export const NEW_PASSWORD_FIELD = {
 export const CODE_FIELD = {
   label: `${CODE_LENGTH}-digit code`,
   icon: 'keypad-outline',
-  hint: "It works for 10 minutes. Can't find it? Check your spam folder.",
+  hint: 'It works for 10 minutes. Can’t find it? Check your spam folder.',
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
 } satisfies TextFieldProps;
-
-/** The server also refuses addresses that look valid, such as those of reserved domains. */
-export const INVALID_EMAIL_ERROR = { name: 'email', message: INVALID_EMAIL_MESSAGE } as const;
 
 /** Keeps the keyboard open while the return key moves the focus. */
 export const NEXT_KEY = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;

@@ -17,7 +17,7 @@ export function DeletionSummary(): ReactElement {
     { icon: 'bulb-outline', text: formatCount(reportCount, 'report') },
     { icon: 'albums-outline', text: formatCount(actionItemCount, 'action item') },
     { icon: 'trophy-outline', text: 'Your awards and quiz results' },
-    { icon: 'link-outline', text: "Every link you've shared" },
+    { icon: 'link-outline', text: 'Every link you’ve shared' },
   ];
 
   return (

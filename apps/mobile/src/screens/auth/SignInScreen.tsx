@@ -1,13 +1,9 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import {
-  CURRENT_PASSWORD_FIELD,
-  EMAIL_FIELD,
-  INVALID_EMAIL_ERROR,
-  NEXT_KEY,
-} from '@/components/auth/credentialFields';
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEXT_KEY } from '@/components/auth/credentialFields';
 import { FormCard } from '@/components/auth/FormCard';
 import { FormError } from '@/components/auth/FormError';
 import { Button } from '@/components/common/Button';
@@ -24,11 +20,11 @@ import { spacing } from '@/theme/layout';
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
   const expiredSessionEmail = useAppSelector(selectExpiredSessionEmail);
+  const { isConnected } = useNetInfo();
   const form = useRequestForm({
     schema: signInFormSchema,
     defaultValues: { email: expiredSessionEmail ?? '', password: '' },
     sendRequest: (values) => dispatch(signIn(values)),
-    fieldErrors: { validation_failed: INVALID_EMAIL_ERROR },
   });
 
   return (
@@ -45,6 +41,13 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
             tone="primary"
             icon="time-outline"
             message="You were signed out. Your work is safe on this phone: sign in to carry on."
+          />
+        )}
+        {isConnected === false && (
+          <Notice
+            tone="warning"
+            icon="cloud-offline-outline"
+            message="Offline. Connect to sign in."
           />
         )}
         <FormTextField

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import {
   EMAIL_FIELD,
-  INVALID_EMAIL_ERROR,
   NAME_FIELD,
   NEW_PASSWORD_FIELD,
   NEXT_KEY,
@@ -24,10 +23,9 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>): 
     schema: signUpFormSchema,
     defaultValues: { displayName: '', email: route.params?.email ?? '', password: '' },
     sendRequest: (values) => dispatch(signUp(values)),
-    fieldErrors: {
-      validation_failed: INVALID_EMAIL_ERROR,
-      email_taken: { name: 'email' },
-      password_too_common: { name: 'password' },
+    fieldsByErrorCode: {
+      email_taken: 'email',
+      password_too_common: 'password',
     },
   });
 

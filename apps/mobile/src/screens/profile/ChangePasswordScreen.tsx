@@ -32,9 +32,9 @@ export function ChangePasswordScreen({
       showToast({ message: 'Your password has been changed.', tone: 'success' });
       if (navigation.isFocused()) navigation.goBack();
     },
-    fieldErrors: {
-      wrong_password: { name: 'currentPassword' },
-      password_too_common: { name: 'newPassword' },
+    fieldsByErrorCode: {
+      wrong_password: 'currentPassword',
+      password_too_common: 'newPassword',
     },
   });
 
@@ -43,7 +43,7 @@ export function ChangePasswordScreen({
       <ScreenScrollView>
         <FormCard
           title="Choose a new password"
-          description="You'll stay signed in here, and be signed out on your other devices."
+          description="You’ll stay signed in here, and be signed out on your other devices."
         >
           <FormTextField
             {...CURRENT_PASSWORD_FIELD}

@@ -25,21 +25,21 @@ export function DeleteAccountScreen(): ReactElement {
       await dispatch(deleteAccount(values));
       showToast({ message: 'Your account has been deleted.' });
     },
-    fieldErrors: { wrong_password: { name: 'password' } },
+    fieldsByErrorCode: { wrong_password: 'password' },
   });
 
   return (
     <Screen header={<ScreenHeader title="Delete account" hasBackButton />}>
       <ScreenScrollView>
         <FormCard
-          title="This can't be undone"
+          title="This can’t be undone"
           description="Export any report you want to keep as a PDF first. Deleting your account erases, straight away:"
         >
           <DeletionSummary />
           {/* The return key only closes the keyboard: deletion takes a deliberate press. */}
           <FormTextField
             {...CURRENT_PASSWORD_FIELD}
-            hint="Enter your password to confirm it's you."
+            hint="Enter your password to confirm it’s you."
             control={form.control}
             name="password"
             enterKeyHint="done"
