@@ -10,12 +10,12 @@ import { Provider } from 'react-redux';
 
 import { ToastHost } from '@/components/common/ToastHost';
 import { DeviceServicesContext, type DeviceServices } from '@/device/DeviceServices';
-import { Stack } from '@/navigation/navigators';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import type { AppStore } from '@/store/types';
 
 import { createTestStore } from './createTestStore';
 import { createMemoryTokenStorage } from './MemoryStorage';
+import { TestStack } from './TestStack';
 
 interface RenderOptions {
   store?: AppStore;
@@ -64,10 +64,10 @@ export function renderScreen<Name extends keyof RootStackParamList>(
   { params, ...options }: RenderOptions & { params?: RootStackParamList[Name] } = {},
 ) {
   return renderWithProviders(
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-      <Stack.Screen name="Home">{() => null}</Stack.Screen>
-      <Stack.Screen name={name} component={ScreenComponent} />
-    </Stack.Navigator>,
+    <TestStack.Navigator>
+      <TestStack.Screen name="Home">{() => null}</TestStack.Screen>
+      <TestStack.Screen name={name} component={ScreenComponent} />
+    </TestStack.Navigator>,
     { ...options, initialState: { routes: [{ name: 'Home' }, { name, params }] } },
   );
 }

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Divider } from '@/components/common/Divider';
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { isWithAssignees } from '@/domain/reminders';
+import { buildCommentTimeline } from '@/domain/timeline';
+import { STATUS_LABELS } from '@/domain/transitions';
+import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
+import { spacing } from '@/theme/layout';
+import type { AssignedItem } from '@/types/api';
+
+import { DueBadge } from './DueBadge';
+import { Timeline } from './Timeline';
+
+const STATUS_TONES = {
+  todo: 'neutral',
+  in_progress: 'primary',
+  in_review: 'warning',
+  done: 'success',
+} as const;
+
+export function AssignedItemCard({ item }: { item: AssignedItem }): ReactElement {
+  const enqueueMutation = useEnqueueMutation();
+  const { id, title, description, status, dueDate, comments, assignorName } = item;
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="subheading">
+        {title}
+      </Text>
+      <View style={styles.badges}>
+        <Badge tone={STATUS_TONES[status]} label={STATUS_LABELS[status]} />
+        {dueDate !== null && <DueBadge dueDate={dueDate} isDone={status === 'done'} />}
+      </View>
+      {description !== '' && (
+        <Text variant="bodySmall" color="textSecondary" selectable>
+          {description}
+        </Text>
+      )}
+      <View style={styles.assignor}>
+        <Avatar name={assignorName} size={28} />
+        <View style={styles.assignorTexts}>
+          <Text variant="label">From {assignorName}</Text>
+          <Text variant="caption" color="textSecondary" selectable>
+            {item.assignorEmail}
+          </Text>
+        </View>
+      </View>
+      {comments.length > 0 && (
+        <>
+          <Divider />
+          <Timeline events={buildCommentTimeline(comments, assignorName)} collapsedCount={2} />
+        </>
+      )}
+      {isWithAssignees(status) &&
+        (item.workFinishedAt === null ? (
+          <Button
+            icon="flag-outline"
+            label="Work finished"
+            aria-label={`Work finished: ${title}`}
+            onPress={() => enqueueMutation({ type: 'assignedItem/finishWork', actionItemId: id })}
+          />
+        ) : (
+          <Notice
+            tone="success"
+            icon="checkmark-circle"
+            message={`You marked this finished. ${assignorName} will review it.`}
+          />
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: -spacing.xs },
+  assignor: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  assignorTexts: { flex: 1 },
+});
