@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AwardCelebration } from '@/components/awards/AwardCelebration';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSignedIn } from '@/store/selectors/session';
 import { useTheme } from '@/theme/useTheme';
@@ -61,6 +62,7 @@ export function RootNavigator(): ReactElement {
           authScreens
         )}
       </Stack.Navigator>
+      {isSignedIn && <AwardCelebration />}
     </NavigationContainer>
   );
 }
