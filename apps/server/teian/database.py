@@ -12,6 +12,13 @@ from teian.settings import DatabaseSettings
 
 BACKGROUND_CONNECTION_COUNT = 10
 CONNECT_TIMEOUT_SECONDS = 5
+SESSION_OPTIONS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than any query of this server.
+    "jit": "off",
+    # Releases an owner's lock when the worker that holds it loses its network or freezes.
+    "idle_in_transaction_session_timeout": "60s",
+}
 
 SessionFactory = sessionmaker[Session]
 
@@ -48,8 +55,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any query of this server.
-            "options": "-c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_OPTIONS.items()),
         },
     )
 

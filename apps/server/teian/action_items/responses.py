@@ -25,7 +25,7 @@ from teian.sync.serialization import (
     select_json,
 )
 
-PAGE_SIZE = 1000
+PAGE_SIZE = 500
 MAX_ASSIGNED_ITEMS = 500
 
 ASSIGNMENTS = (

@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from teian.action_items.assignees import replace_assignees
 from teian.action_items.models import ActionItem, ActionItemStatus
 from teian.action_items.schemas import ActionItemCreate, ActionItemUpdate
@@ -16,8 +18,14 @@ from teian.sync.entities import (
     restore_entity,
     soft_delete_entity,
 )
-from teian.sync.positions import OrderedList, allocate_position
+from teian.sync.positions import OrderedList
 from teian.sync.writes import Write
+
+# Includes deleted items, so that a restored card returns to its position.
+COLUMN_CARDS = OrderedList(
+    ActionItem,
+    (ActionItem.owner_id == bindparam("owner_id")) & (ActionItem.status == bindparam("status")),
+)
 
 
 def get_action_item(write: Write, item_id: UUID, *, include_deleted: bool = False) -> ActionItem:
@@ -27,10 +35,9 @@ def get_action_item(write: Write, item_id: UUID, *, include_deleted: bool = Fals
 def allocate_card_position(
     write: Write, item_id: UUID, status: ActionItemStatus, before_id: UUID | None
 ) -> int:
-    """Deleted items count too, so that a restored card returns to its position."""
-    is_in_column = (ActionItem.owner_id == write.owner_id) & (ActionItem.status == status)
-    other_cards = OrderedList(ActionItem, is_in_column & (ActionItem.id != item_id))
-    return allocate_position(write, other_cards, before_id)
+    return COLUMN_CARDS.allocate_position(
+        write, item_id, before_id, owner_id=write.owner_id, status=status
+    )
 
 
 def resolve_report_id(write: Write, report_id: UUID | None) -> UUID | None:

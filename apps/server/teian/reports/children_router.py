@@ -12,13 +12,11 @@ from teian.reports.responses import SELECT_IDEA, SELECT_PARTICIPANT, build_child
 from teian.sync.dependencies import OwnerWrite, QueryEditTime
 from teian.sync.writes import Write
 
-DELETED_SINCE_REPLAYED_WRITE: dict[int | str, dict[str, Any]] = {
+CHILD_IS_DELETED: dict[int | str, dict[str, Any]] = {
     HTTPStatus.NO_CONTENT: {"description": "Done; the participant or idea no longer exists"}
 }
 
-router = APIRouter(
-    prefix="/reports/{report_id}", tags=["reports"], responses=DELETED_SINCE_REPLAYED_WRITE
-)
+router = APIRouter(prefix="/reports/{report_id}", tags=["reports"], responses=CHILD_IS_DELETED)
 
 
 def get_parent(write: Write, report_id: UUID) -> Report:

@@ -1,15 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from teian.errors import ConflictError, ErrorCode, NotFoundError
 from teian.reports.models import Idea, Report, ReportStatus
 from teian.reports.participants import get_participant
 from teian.reports.schemas import MAX_IDEAS, IdeaCreate, IdeaUpdate
 from teian.sync.entities import copy_given_fields, is_already_created
-from teian.sync.positions import OrderedList, allocate_position
+from teian.sync.positions import OrderedList
 from teian.sync.writes import Write, record_edit
+
+REPORT_IDEAS = OrderedList(Idea, Idea.report_id == bindparam("report_id"))
 
 
 def find_idea(write: Write, report: Report, idea_id: UUID) -> Idea | None:
@@ -30,8 +32,7 @@ def resolve_section_label(report: Report, label: str | None) -> str | None:
 def allocate_idea_position(
     write: Write, report: Report, idea_id: UUID, before_id: UUID | None
 ) -> int:
-    other_ideas = OrderedList(Idea, (Idea.report_id == report.id) & (Idea.id != idea_id))
-    return allocate_position(write, other_ideas, before_id)
+    return REPORT_IDEAS.allocate_position(write, idea_id, before_id, report_id=report.id)
 
 
 def add_idea(write: Write, report: Report, body: IdeaCreate) -> None:

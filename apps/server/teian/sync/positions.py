@@ -1,10 +1,9 @@
 """Sparse positions, for the ideas of a report and the cards of a column."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, tuple_, update
+from sqlalchemy import BigInteger, ColumnElement, Uuid, bindparam, select, tuple_, update
 
 from teian.action_items.models import ActionItem
 from teian.reports.models import Idea
@@ -13,14 +12,6 @@ from teian.sync.writes import Write
 
 POSITION_GAP = 2**24
 MIN_GAP_PER_ROW = 16
-
-
-@dataclass(frozen=True)
-class OrderedList:
-    """The rows of `model` that match `condition`, in (position, id) order."""
-
-    model: type[Idea] | type[ActionItem]
-    condition: ColumnElement[bool]
 
 
 def spread_positions(lower_bound: int, following_positions: Sequence[int]) -> list[int]:
@@ -38,50 +29,58 @@ def spread_positions(lower_bound: int, following_positions: Sequence[int]) -> li
     return [lower_bound + gap * step for step in range(1, row_count + 1)]
 
 
-def renumber_following_rows(
-    write: Write, rows: OrderedList, lower_bound: int, first_row: tuple[int, UUID]
-) -> int:
-    """Make room between `lower_bound` and `first_row`; return the position that is now free."""
-    model = rows.model
-    following_rows = write.session.execute(
-        select(model.id, model.position)
-        .where(rows.condition, tuple_(model.position, model.id) >= first_row)
-        .order_by(model.position, model.id)
-    ).all()
-    free_position, *positions = spread_positions(
-        lower_bound, [row.position for row in following_rows]
-    )
-    revision = {"revision": write.revision} if issubclass(model, SyncedEntity) else {}
-    write.session.execute(
-        update(model),
-        [
-            {"id": row.id, "position": position, **revision}
-            for row, position in zip(following_rows, positions, strict=False)
-        ],
-    )
-    return free_position
+class OrderedList:
+    """The rows of `model` that match `condition`, in (position, id) order."""
 
+    def __init__(
+        self, model: type[Idea] | type[ActionItem], condition: ColumnElement[bool]
+    ) -> None:
+        self.model = model
+        other_rows = select(model.position).where(condition, model.id != bindparam("row_id"))
+        sort_key = tuple_(model.position, model.id)
+        next_row = tuple_(
+            bindparam("upper_bound", type_=BigInteger), bindparam("before_id", type_=Uuid)
+        )
+        # Built once, because building a statement takes longer than running it.
+        self.select_last = other_rows.order_by(model.position.desc()).limit(1)
+        self.select_next = other_rows.where(model.id == bindparam("before_id"))
+        self.select_previous = self.select_last.where(sort_key < next_row)
+        self.select_following = (
+            other_rows.add_columns(model.id)
+            .where(sort_key >= next_row)
+            .order_by(model.position, model.id)
+        )
 
-def allocate_position(write: Write, rows: OrderedList, before_id: UUID | None) -> int:
-    """Return a position just before `before_id`, or at the end if `rows` has no such row.
+    def allocate_position(
+        self, write: Write, row_id: UUID, before_id: UUID | None, **condition_parameters: object
+    ) -> int:
+        """Return a position for `row_id` just before `before_id`, or last if there is none."""
+        session = write.session
+        parameters = {"row_id": row_id, "before_id": before_id, **condition_parameters}
+        upper_bound = session.scalar(self.select_next, parameters) if before_id else None
+        if upper_bound is None:
+            return (session.scalar(self.select_last, parameters) or 0) + POSITION_GAP
 
-    `rows` must exclude the row that is being positioned.
-    """
-    model, session = rows.model, write.session
-    positions = select(model.position).where(rows.condition)
-    upper_bound = session.scalar(positions.where(model.id == before_id)) if before_id else None
-    if before_id is None or upper_bound is None:
-        last_position = session.scalar(positions.order_by(model.position.desc()).limit(1))
-        return (last_position or 0) + POSITION_GAP
+        parameters["upper_bound"] = upper_bound
+        lower_bound = session.scalar(self.select_previous, parameters)
+        if lower_bound is None:
+            return upper_bound - POSITION_GAP
+        if upper_bound - lower_bound > 1:
+            return (lower_bound + upper_bound) // 2
+        return self.renumber_following_rows(write, lower_bound, parameters)
 
-    next_row = (upper_bound, before_id)
-    lower_bound = session.scalar(
-        positions.where(tuple_(model.position, model.id) < next_row)
-        .order_by(model.position.desc())
-        .limit(1)
-    )
-    if lower_bound is None:
-        return upper_bound - POSITION_GAP
-    if upper_bound - lower_bound > 1:
-        return (lower_bound + upper_bound) // 2
-    return renumber_following_rows(write, rows, lower_bound, next_row)
+    def renumber_following_rows(
+        self, write: Write, lower_bound: int, parameters: Mapping[str, object]
+    ) -> int:
+        """Open a gap after `lower_bound`, and return the position that is now free."""
+        rows = write.session.execute(self.select_following, parameters).all()
+        free_position, *positions = spread_positions(lower_bound, [row.position for row in rows])
+        revision = {"revision": write.revision} if issubclass(self.model, SyncedEntity) else {}
+        write.session.execute(
+            update(self.model),
+            [
+                {"id": row.id, "position": position, **revision}
+                for row, position in zip(rows, positions, strict=False)
+            ],
+        )
+        return free_position

@@ -78,6 +78,6 @@ def build_page_response(
     entities = rows[:page_size]
     next_page_token = build_page_token(entities[-1]) if len(rows) > page_size else None
     return build_json_response(
-        f'{{"revision":{user.latest_revision},"nextPageToken":{json.dumps(next_page_token)},'
-        f'"items":{join_json_array(entities)}}}'
+        b'{"revision":%d,"nextPageToken":%s,"items":%s}'
+        % (user.latest_revision, json.dumps(next_page_token).encode(), join_json_array(entities))
     )

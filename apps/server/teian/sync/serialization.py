@@ -38,9 +38,10 @@ def select_json(query: Select[Any]) -> Select[str]:
     return select(cast(func.row_to_json(query.subquery().table_valued()), Text))
 
 
-def build_json_response(json_text: str, status_code: int = HTTPStatus.OK) -> Response:
-    return Response(json_text, status_code, media_type="application/json")
+def build_json_response(content: str | bytes, status_code: int = HTTPStatus.OK) -> Response:
+    return Response(content, status_code, media_type="application/json")
 
 
-def join_json_array(json_texts: list[str]) -> str:
-    return f"[{','.join(json_texts)}]"
+def join_json_array(json_texts: list[str]) -> bytes:
+    """Join bytes, because one emoji would make a joined str take 4 bytes per character."""
+    return b"[%s]" % b",".join(json_text.encode() for json_text in json_texts)
