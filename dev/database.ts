@@ -55,7 +55,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   const name = getDatabaseName(databaseUrl);
   const sql = 'SELECT 1 FROM pg_database WHERE datname = $1';
   if ((await queryDatabaseServer(databaseUrl, sql, [name])).length === 0) {
-    await queryDatabaseServer(databaseUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
+    await queryDatabaseServer(databaseUrl, `CREATE DATABASE ${escapeIdentifier(name)}`).catch(
+      (error: Error) => {
+        throw new ScriptError(
+          `Cannot create the database ${name} (${error.message}). Set DATABASE_URL to a role that has CREATEDB.`,
+        );
+      },
+    );
   }
 }
 

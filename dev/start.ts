@@ -10,15 +10,16 @@ import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from './paths';
 import { checkDatabaseServer, checkPorts, checkServerPackages } from './prerequisites';
 import { startProcess } from './processes';
 import { runScript } from './runScript';
+import { ScriptError } from './ScriptError';
 import { seedIfEmpty } from './seed/seed';
 import { DATABASE_URL, EMAIL_RETRY_DELAYS_SECONDS, PORTS } from './settings';
-import { startStandIns } from './standIns';
+import { LOOPBACK_ADDRESS, startStandIns } from './standIns';
 import { TEST_LOGINS } from './testLogins';
 
 const PREVIEW_URL = `http://localhost:${PORTS.PREVIEW_PORT}`;
 const PREVIEW_ORIGINS = [PREVIEW_URL, `http://127.0.0.1:${PORTS.PREVIEW_PORT}`];
 
-function startApi(publicUrl: string): Promise<ChildProcess> {
+function startApi(publicUrl: string, hasPhone: boolean): Promise<ChildProcess> {
   return startApiServer({
     port: PORTS.API_PORT,
     environment: {
@@ -29,19 +30,35 @@ function startApi(publicUrl: string): Promise<ChildProcess> {
       EMAIL_RETRY_DELAYS_SECONDS: EMAIL_RETRY_DELAYS_SECONDS.join(','),
     },
     // A phone connects from the local network.
-    uvicornArgs: ['--host=0.0.0.0', '--reload', '--reload-dir=teian'],
+    uvicornArgs: [
+      `--host=${hasPhone ? '0.0.0.0' : LOOPBACK_ADDRESS}`,
+      '--reload',
+      '--reload-dir=teian',
+    ],
   });
 }
 
 function startPreview(standInUrl: string): Promise<ChildProcess> {
-  const command = buildExpoCommand(PREVIEW_DIRECTORY, ['start', `--port=${PORTS.PREVIEW_PORT}`], {
-    EXPO_PUBLIC_API_URL: `http://127.0.0.1:${PORTS.API_PORT}`,
-    EXPO_PUBLIC_STAND_IN_URL: standInUrl,
-  });
+  const command = buildExpoCommand(
+    PREVIEW_DIRECTORY,
+    ['start', '--localhost', `--port=${PORTS.PREVIEW_PORT}`],
+    {
+      EXPO_PUBLIC_API_URL: `http://127.0.0.1:${PORTS.API_PORT}`,
+      EXPO_PUBLIC_STAND_IN_URL: standInUrl,
+    },
+  );
   return startProcess(
     { ...command, stdio: ['ignore', 'ignore', 'inherit'] },
     `${PREVIEW_URL}/status`,
   );
+}
+
+/** Metro bundles on the first request, which would otherwise leave the browser blank meanwhile. */
+async function bundlePreview(): Promise<void> {
+  console.log('Bundling the preview…');
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(html) ?? [];
+  await (await fetch(`${PREVIEW_URL}${bundlePath}`)).blob();
 }
 
 function startExpoForPhones(publicUrl: string): Promise<ChildProcess> {
@@ -82,14 +99,17 @@ async function main(): Promise<void> {
 
   checkServerPackages();
   await checkDatabaseServer(DATABASE_URL);
-  await checkPorts(PORTS);
+  const { EXPO_PORT, ...portsWithoutPhone } = PORTS;
+  await checkPorts(hasPhone ? PORTS : portsWithoutPhone);
 
   if (flags.reset) await dropDatabase(DATABASE_URL);
   await createDatabaseIfMissing(DATABASE_URL);
   await migrateDatabase(DATABASE_URL);
   await seedIfEmpty(DATABASE_URL);
 
-  const host = hasPhone ? (await lanNetwork({ noDhcp: true })).address : '127.0.0.1';
+  const host = hasPhone
+    ? (await lanNetwork({ noProbe: true, noDhcp: true })).address
+    : LOOPBACK_ADDRESS;
   const publicUrl = process.env.PUBLIC_URL || `http://${host}:${PORTS.API_PORT}`;
   const standIns = await startStandIns({
     smtpPort: PORTS.SMTP_PORT,
@@ -97,14 +117,17 @@ async function main(): Promise<void> {
     previewOrigins: PREVIEW_ORIGINS,
   });
   const children = await Promise.all([
-    startApi(publicUrl),
+    startApi(publicUrl, hasPhone),
     startPreview(standIns.url),
     ...(hasPhone ? [startExpoForPhones(publicUrl)] : []),
   ]);
-  printSummary(publicUrl, standIns.url, hasPhone);
-
-  const [exitCode] = await Promise.race(children.map((child) => once(child, 'exit')));
-  if (exitCode) throw new Error(`A development server exited with code ${exitCode}`);
+  const firstExit = Promise.race(children.map((child) => once(child, 'exit')));
+  // Expo reads Ctrl-C as a key and exits, so its exit has to end this script at any moment.
+  if (!(await Promise.race([bundlePreview(), firstExit]))) {
+    printSummary(publicUrl, standIns.url, hasPhone);
+  }
+  const [exitCode] = await firstExit;
+  if (exitCode) throw new ScriptError(`A development server exited with code ${exitCode}`);
 }
 
 void runScript(main);
