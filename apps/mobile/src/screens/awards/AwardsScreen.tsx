@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AwardCard } from '@/components/awards/AwardCard';
 import { Badge } from '@/components/common/Badge';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SkeletonList } from '@/components/common/Skeleton';
+import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useAppSelector } from '@/store/hooks';
 import { selectAwards } from '@/store/selectors/entities';
@@ -17,7 +18,7 @@ import { spacing } from '@/theme/layout';
 export function AwardsScreen(): ReactElement {
   const awards = useAppSelector(selectAwards);
   const loadStatus = useAppSelector(selectLoadStatus);
-  const { isRefreshing, refresh } = useRefresh();
+  const { refresh } = useRefresh();
 
   if (awards.length === 0) {
     return (
@@ -44,7 +45,7 @@ export function AwardsScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Awards" actions={summary} />}>
       <ScreenScrollView
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        refreshControl={<SyncRefreshControl />}
       >
         <View style={styles.grid}>
           {awards.map((award) => (
