@@ -11,6 +11,7 @@ from teian.api import create_api
 from teian.database import create_database_engine, create_session_factory
 from teian.links.pages import mount_public_pages
 from teian.log_records import install_exception_redaction
+from teian.middleware import NoStoreMiddleware
 from teian.scheduler import create_scheduler
 from teian.settings import Settings
 
@@ -37,7 +38,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     mount_public_pages(app)
 
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    # Higher levels double the time of a first load and barely shrink it.
+    app.add_middleware(NoStoreMiddleware)
+    # The fastest level already shrinks a page of action items several times over.
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,

@@ -40,6 +40,10 @@ def test_body_above_the_limit_returns_413(client):
     assert response.status_code == 413
 
 
+def test_responses_forbid_caching(client):
+    assert client.get("/reports").headers["Cache-Control"] == "no-store"
+
+
 def test_responses_are_gzipped(client):
     create_report(client, problem="x" * 1000)
 

@@ -1,5 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
@@ -7,6 +5,7 @@ from fastapi.testclient import TestClient
 from teian.main import create_app
 from teian.reports.schemas import MAX_IDEAS
 from tests.bulk_factories import insert_ideas
+from tests.concurrency import run_concurrently
 from tests.factories import (
     add_participant,
     build_action_item_body,
@@ -31,12 +30,11 @@ def post_concurrently(client, settings):
     concurrent_client = TestClient(app, headers=client.headers)
 
     def post(requests, headers=None):
-        with ThreadPoolExecutor(len(requests)) as executor:
-            futures = [
-                executor.submit(concurrent_client.post, path, json=body, headers=headers)
-                for path, body in requests
-            ]
-        return sorted(future.result().status_code for future in futures)
+        def send_request(request):
+            path, body = request
+            return concurrent_client.post(path, json=body, headers=headers).status_code
+
+        return sorted(run_concurrently(send_request, requests))
 
     with start_blocking_portal() as concurrent_client.portal:
         yield post
