@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { mock } from 'node:test';
+
+import { selectActionItemById, selectActionItems } from '@/store/selectors/entities';
+import type { MutationInput } from '@/sync/mutations';
+import type { ActionItemStatus } from '@/types/api';
+
+import { createActionItem, createUniqueEmail, getActionItem } from '../../dev/api/actionItems';
+import { getData, type ApiClient } from '../../dev/api/client';
+import { queryDatabase } from '../../dev/database';
+import { expect, test } from '../support/fixtures';
+import { createSignedInDevice } from './FaultyDevice';
+
+const HOUR_MS = 3_600_000;
+
+function buildCreate(actionItemId: string): MutationInput {
+  const assignees = [{ email: createUniqueEmail() }, { email: createUniqueEmail() }];
+  const fields = { title: 'Label the bins', description: '', dueDate: null, reportId: null };
+  return { type: 'actionItem/create', actionItemId, assignees, ...fields };
+}
+
+function buildMove(actionItemId: string, toStatus: ActionItemStatus): MutationInput {
+  return { type: 'actionItem/move', actionItemId, toStatus, beforeId: null };
+}
+
+function buildRename(actionItemId: string, title: string): MutationInput {
+  return { type: 'actionItem/update', actionItemId, changes: { title } };
+}
+
+async function listActionItems(api: ApiClient) {
+  return (await getData(api.GET('/action-items'))).items;
+}
+
+async function runWithClockSkew(skewMs: number, task: () => Promise<void>) {
+  const getRealTime = Date.now;
+  const dateNow = mock.method(Date, 'now', () => getRealTime() + skewMs);
+  await task().finally(() => dateNow.mock.restore());
+}
+
+test('a replay after a lost response creates 1 item and 2 email jobs', async ({
+  backend,
+  account,
+}) => {
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  const id = randomUUID();
+  device.faults = ['loseResponse', 'dropRequest'];
+  await device.enqueueMutations(buildCreate(id));
+  expect(device.committedIds).toEqual(new Set(device.state.data.mutations.map(({ id }) => id)));
+
+  device.clearFaults();
+  await device.launch();
+  await device.worker.synchronize();
+
+  expect(device.state.data.mutations).toEqual([]);
+  expect(await listActionItems(account.api)).toMatchObject([{ id }]);
+  const sql = 'SELECT id FROM email_jobs WHERE action_item_id = $1';
+  expect(await queryDatabase(backend.databaseUrl, sql, [id])).toHaveLength(2);
+});
+
+test('a create, an acknowledgement and two moves apply an hour later', async ({
+  backend,
+  account,
+}) => {
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  const id = randomUUID();
+  device.isOnline = false;
+  await runWithClockSkew(-HOUR_MS, () =>
+    device.enqueueMutations(
+      buildCreate(id),
+      { type: 'actionItem/acknowledge', actionItemId: id },
+      buildMove(id, 'in_progress'),
+      buildMove(id, 'in_review'),
+    ),
+  );
+
+  device.isOnline = true;
+  await device.worker.synchronize();
+
+  expect(await getActionItem(account.api, id)).toMatchObject({
+    status: 'in_review',
+    acknowledged: true,
+    statusChanges: [{ to: 'in_progress' }, { to: 'in_review' }],
+  });
+});
+
+test('an offline move applies although the assignee finished the work after it', async ({
+  backend,
+  account,
+  createAccount,
+}) => {
+  const assignee = await createAccount({ isVerified: true });
+  const assignees = [{ email: assignee.email }];
+  const { id } = await createActionItem(account.api, { status: 'in_progress', assignees });
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  const assigneeDevice = await createSignedInDevice(backend.apiUrl, assignee);
+  device.isOnline = false;
+  await device.enqueueMutations(buildMove(id, 'in_review'));
+  await assigneeDevice.enqueueMutations({ type: 'assignedItem/finishWork', actionItemId: id });
+
+  device.isOnline = true;
+  await device.worker.synchronize();
+
+  const expectedFields = { status: 'in_review', workFinished: true };
+  expect(await getActionItem(account.api, id)).toMatchObject(expectedFields);
+});
+
+test('an edit to an item that another device deleted goes to Unsaved changes', async ({
+  backend,
+  account,
+}) => {
+  const { id } = await createActionItem(account.api);
+  const deletingDevice = await createSignedInDevice(backend.apiUrl, account);
+  const editingDevice = await createSignedInDevice(backend.apiUrl, account);
+  await deletingDevice.enqueueMutations({ type: 'actionItem/delete', actionItemId: id });
+
+  await editingDevice.enqueueMutations(buildRename(id, 'Label the top shelf too'));
+  await editingDevice.worker.synchronize();
+
+  expect(selectActionItemById(editingDevice.state, id)).toBeUndefined();
+  expect(editingDevice.state.unsavedChanges).toMatchObject([{ text: 'Label the top shelf too' }]);
+});
+
+test('40 mutations outlive an expired token and reach only their own user', async ({
+  backend,
+  account,
+  createAccount,
+}) => {
+  const otherAccount = await createAccount();
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  await device.revokeToken();
+  await device.enqueueMutations(...Array.from({ length: 40 }, () => buildCreate(randomUUID())));
+  expect(device.isSignedIn).toBe(false);
+
+  await device.signIn(otherAccount);
+  await device.worker.synchronize();
+  expect(selectActionItems(device.state)).toEqual([]);
+  expect(device.committedIds.size).toBe(0);
+  await device.signIn(account);
+  await device.worker.synchronize();
+
+  expect(await listActionItems(account.api)).toHaveLength(40);
+  expect(await listActionItems(otherAccount.api)).toEqual([]);
+});
+
+for (const [description, skewMs] of [
+  ['fast', 24 * HOUR_MS],
+  ['slow', -24 * HOUR_MS],
+] as const) {
+  test(`a clock that is a day ${description} neither loses an edit nor blocks a later one`, async ({
+    backend,
+    account,
+  }) => {
+    const { id } = await createActionItem(account.api);
+    const skewedDevice = await createSignedInDevice(backend.apiUrl, account);
+    const otherDevice = await createSignedInDevice(backend.apiUrl, account);
+
+    await runWithClockSkew(skewMs, () => skewedDevice.enqueueMutations(buildRename(id, 'First')));
+    expect((await getActionItem(account.api, id)).title).toBe('First');
+    await otherDevice.enqueueMutations(buildRename(id, 'Second'));
+
+    expect((await getActionItem(account.api, id)).title).toBe('Second');
+  });
+}
