@@ -1,7 +1,11 @@
 import { getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Mutation } from '@/sync/mutations';
-import { buildErrorResponse, rejectWithNetworkError, settleResponse } from '@/testing/httpResponses';
+import {
+  buildErrorResponse,
+  rejectWithNetworkError,
+  settleResponse,
+} from '@/testing/httpResponses';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 import { TestDevice } from '@/testing/TestDevice';
 
@@ -57,7 +61,11 @@ export class FaultyDevice extends TestDevice {
   readonly committedIds = new Set<string>();
 
   constructor(private readonly apiUrl: string) {
-    super({ apiUrl, storage: new CrashingStorage(), adapter: (config) => this.sendRequest(config) });
+    super({
+      apiUrl,
+      storage: new CrashingStorage(),
+      adapter: (config) => this.sendRequest(config),
+    });
   }
 
   async revokeToken() {

@@ -110,7 +110,9 @@ export function expectOneStatusChangePerMove(
   const countStatusChanges = ({ actionItems }: UserData) =>
     actionItems.flatMap(({ statusChanges }) => statusChanges).length;
   const committedMoves = devices.flatMap(({ storage, committedIds }) =>
-    storage.mutationLog.filter(({ id, type }) => type === 'actionItem/move' && committedIds.has(id)),
+    storage.mutationLog.filter(
+      ({ id, type }) => type === 'actionItem/move' && committedIds.has(id),
+    ),
   );
   expect(countStatusChanges(serverData) - countStatusChanges(initialData)).toBe(
     committedMoves.length,

@@ -33,7 +33,10 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
   { weight: 14, arbitrary: fc.record({ kind: fc.constant('edit'), edit: editArbitrary }) },
   { weight: 5, arbitrary: fc.record({ kind: fc.constantFrom('sync', 'toggleNetwork') }) },
   { weight: 2, arbitrary: fc.record({ kind: fc.constantFrom('restart', 'expireToken') }) },
-  { weight: 2, arbitrary: fc.record({ kind: fc.constant('scheduleCrash'), writeCount: fc.nat(4) }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ kind: fc.constant('scheduleCrash'), writeCount: fc.nat(4) }),
+  },
   {
     weight: 4,
     arbitrary: fc.record({

@@ -67,7 +67,7 @@ export function formatTimestamp(timestamp: string, now = new Date()): string {
   return `${formatShortDate(date, now)}, ${time}`;
 }
 
-/** Formats an ISO 8601 instant as its local day. */
-export function formatTimestampDate(timestamp: string): string {
-  return format(parseISO(timestamp), 'd MMM yyyy');
+/** Formats an ISO 8601 instant as its local day, with the year only if it is not the current one. */
+export function formatTimestampDate(timestamp: string, now = new Date()): string {
+  return formatShortDate(parseISO(timestamp), now);
 }
