@@ -16,6 +16,8 @@ SESSION_OPTIONS = {
     "timezone": "UTC",
     # JIT compilation takes longer than any query of this server.
     "jit": "off",
+    # The usual value for SSDs. With the default, a pull sorts the children of every entity.
+    "random_page_cost": "1.1",
     # Releases an owner's lock when the worker that holds it loses its network or freezes.
     "idle_in_transaction_session_timeout": "60s",
 }

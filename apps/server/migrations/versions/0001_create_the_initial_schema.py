@@ -284,6 +284,12 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("link_token", name=op.f("uq_assignments_link_token")),
     )
+    op.create_index(
+        op.f("ix_assignments_action_item_id_position"),
+        "assignments",
+        ["action_item_id", "position"],
+        unique=False,
+    )
     op.create_index(op.f("ix_assignments_email"), "assignments", ["email"], unique=False)
     op.create_table(
         "comments",
@@ -479,6 +485,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_comments_action_item_id_created_revision"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_assignments_email"), table_name="assignments")
+    op.drop_index(op.f("ix_assignments_action_item_id_position"), table_name="assignments")
     op.drop_table("assignments")
     op.drop_table("participants")
     op.drop_index(op.f("ix_action_items_report_id"), table_name="action_items")

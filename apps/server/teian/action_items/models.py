@@ -21,7 +21,10 @@ class ActionItemStatus(StrEnum):
 
 class Assignment(Base):
     __tablename__ = "assignments"
-    __table_args__ = (UniqueConstraint("action_item_id", "email"),)
+    __table_args__ = (
+        UniqueConstraint("action_item_id", "email"),
+        Index(None, "action_item_id", "position"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     action_item_id: Mapped[UUID] = mapped_column(ForeignKey("action_items.id", ondelete="CASCADE"))

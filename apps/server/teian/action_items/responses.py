@@ -98,5 +98,5 @@ def build_assigned_item_response(session: Session, email: str, action_item_id: U
 
 
 def build_assigned_items_response(session: Session, email: str) -> Response:
-    items = list(session.scalars(SELECT_ASSIGNED_ITEMS, {"email": email}))
+    items = session.scalars(SELECT_ASSIGNED_ITEMS, {"email": email}).all()
     return build_json_response(join_json_array(items))

@@ -74,7 +74,7 @@ def build_page_response(
         "page_size": page_size + 1,
         **field_parameters,
     }
-    rows = list(session.scalars(statement, parameters))
+    rows = session.scalars(statement, parameters).all()
     entities = rows[:page_size]
     next_page_token = build_page_token(entities[-1]) if len(rows) > page_size else None
     return build_json_response(

@@ -3,6 +3,7 @@
 One query returns an entity with all its children, and Python creates no object per child row.
 """
 
+from collections.abc import Sequence
 from http import HTTPStatus
 from typing import Any
 
@@ -42,6 +43,6 @@ def build_json_response(content: str | bytes, status_code: int = HTTPStatus.OK) 
     return Response(content, status_code, media_type="application/json")
 
 
-def join_json_array(json_texts: list[str]) -> bytes:
+def join_json_array(json_texts: Sequence[str]) -> bytes:
     """Join bytes, because one emoji would make a joined str take 4 bytes per character."""
     return b"[%s]" % b",".join(json_text.encode() for json_text in json_texts)
