@@ -20,6 +20,15 @@ const QUIZ_ANSWERS = [2, 0, 3, 1, 0, 3, 0, 2, 1, 0];
 const MAX_WRITES_PER_ITEM = 7;
 const HOURS_PER_DAY = 24;
 
+// The server sets these two times from its own clock, so the API cannot backdate them.
+const BACKDATE_ASSIGNMENTS_SQL = `
+  UPDATE assignments SET
+    last_email_at = CASE WHEN last_email_at IS NOT NULL THEN item.created_at END,
+    work_finished_at = CASE WHEN work_finished_at IS NOT NULL THEN (
+      SELECT min(at) + interval '3 hours' FROM status_changes WHERE action_item_id = item.id
+    ) END
+  FROM action_items AS item WHERE item.id = assignments.action_item_id`;
+
 const getDateInDays = (dayCount: number): Date => addDays(new Date(), dayCount);
 
 /** Returns a function that spreads an item's writes over the last `ageDays` days. */
@@ -77,12 +86,7 @@ async function seedAccounts({ apiUrl, databaseUrl, inbox }: Backend): Promise<vo
     'the email queue to drain',
     async () => (await queryDatabase(databaseUrl, queuedJobsSql)).length === 0,
   );
-  // The API offers no way to send an email in the past.
-  await queryDatabase(
-    databaseUrl,
-    `UPDATE assignments SET last_email_at = action_items.created_at
-     FROM action_items WHERE action_items.id = action_item_id AND last_email_at IS NOT NULL`,
-  );
+  await queryDatabase(databaseUrl, BACKDATE_ASSIGNMENTS_SQL);
 }
 
 /** Seeds through an API process of its own, so that the seed's emails stay out of the inbox. */

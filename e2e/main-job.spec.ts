@@ -1,0 +1,152 @@
+import type { Page } from '@playwright/test';
+
+import { createUniqueEmail } from '../dev/api/actionItems';
+import { queryDatabase } from '../dev/database';
+import { downloadPdf, openTab, signIn } from './support/app';
+import { getCard, getColumn, getStatusTile, showColumn } from './support/board';
+import { expect, test } from './support/fixtures';
+import { dragTo } from './support/touch';
+
+const REPORT_TITLE = 'Shorter changeovers on line 3';
+const PROBLEM = 'Why does a changeover take 48 minutes?';
+const ITEM_TITLE = 'Order quick-release clamps';
+const PARTICIPANTS = [
+  { name: 'Lena', color: 'Red', ideas: ['Stage the next die early', 'One checklist each'] },
+  { name: 'Dev', color: 'Blue', ideas: ['Film one changeover', 'Swap bolts for clamps'] },
+];
+const IDEAS = PARTICIPANTS.flatMap(({ ideas }) => ideas);
+
+const tapButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).tap();
+const fillField = (page: Page, name: string, text: string) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
+
+async function submitField(page: Page, fieldName: string, text: string, buttonName: string) {
+  await fillField(page, fieldName, text);
+  await tapButton(page, buttonName);
+  await expect(page.getByRole('textbox', { name: fieldName, exact: true })).toHaveValue('');
+}
+
+async function expectReportView(page: Page) {
+  const legend = page.getByRole('list', { name: 'Legend' });
+  for (const { name, color } of PARTICIPANTS) {
+    await expect(legend.getByLabel(`${name}, ${color}, 2 ideas`)).toBeVisible();
+  }
+  for (const idea of IDEAS) {
+    await expect(
+      page.getByRole('button', { name: `Turn into an action item: ${idea}` }),
+    ).toBeVisible();
+  }
+}
+
+async function expectSavedWork(page: Page) {
+  await openTab(page, 'Board');
+  await showColumn(page, 'done');
+  await expect(getCard(getColumn(page, 'done'), ITEM_TITLE)).toBeVisible();
+  await openTab(page, 'Reports');
+  await page.getByRole('button', { name: REPORT_TITLE }).tap();
+  await expectReportView(page);
+}
+
+test('goes from sign-up to a finished action item', async ({
+  page,
+  inbox,
+  backend,
+  createDevice,
+}) => {
+  test.slow();
+  const login = { email: createUniqueEmail('maya'), password: 'quiet-lantern-47' };
+  const assigneeEmails = [createUniqueEmail('tom'), createUniqueEmail('sara')];
+
+  await test.step('sign up', async () => {
+    await page.goto('/');
+    await tapButton(page, 'Create an account');
+    await fillField(page, 'Your name', 'Maya Ortiz');
+    await fillField(page, 'Email', login.email);
+    await fillField(page, 'Password', login.password);
+    await tapButton(page, 'Create account');
+    await expect(page.getByText('No reports yet – start your first brainstorm')).toBeVisible();
+  });
+
+  await test.step('create a report', async () => {
+    await tapButton(page, 'New report');
+    await fillField(page, 'Title', REPORT_TITLE);
+    await fillField(page, 'Problem statement', PROBLEM);
+  });
+
+  await test.step('add participants, who take the palette colors in order', async () => {
+    await page.getByRole('tab', { name: /^People/ }).tap();
+    for (const { name } of PARTICIPANTS) await submitField(page, 'Name', name, 'Add person');
+  });
+
+  await test.step('add their ideas', async () => {
+    await page.getByRole('tab', { name: /^Ideas/ }).tap();
+    for (const { name, ideas } of PARTICIPANTS) {
+      await page.getByRole('radio', { name }).tap();
+      for (const idea of ideas) await submitField(page, 'New idea', idea, 'Add idea');
+    }
+  });
+
+  await test.step('open Report view', async () => {
+    await tapButton(page, 'Mark complete');
+    await expectReportView(page);
+  });
+
+  await test.step('export the PDF', async () => {
+    await tapButton(page, 'Export PDF');
+    const { text } = await downloadPdf(page);
+    for (const expectedText of [REPORT_TITLE, PROBLEM, ...IDEAS])
+      expect(text).toContain(expectedText);
+  });
+
+  await test.step('add an action item, which emails both assignees', async () => {
+    await tapButton(page, 'Add action item');
+    await fillField(page, 'Title', ITEM_TITLE);
+    await fillField(page, 'Assignees', assigneeEmails.join(', '));
+    await tapButton(page, 'Save');
+    for (const email of assigneeEmails) {
+      expect((await inbox.waitForMessage(email)).subject).toContain(ITEM_TITLE);
+    }
+  });
+
+  await test.step('mark it acknowledged', async () => {
+    await tapButton(page, 'Back');
+    await openTab(page, 'Board');
+    await getCard(getColumn(page, 'todo'), ITEM_TITLE).tap();
+    await tapButton(page, 'Mark acknowledged');
+    await expect(page.getByRole('button', { name: 'Move to In Progress' })).toBeVisible();
+    await tapButton(page, 'Back');
+  });
+
+  await test.step('drag it through In Progress and In Review to Done', async () => {
+    for (const [fromStatus, toStatus] of [
+      ['todo', 'in_progress'],
+      ['in_progress', 'in_review'],
+      ['in_review', 'done'],
+    ] as const) {
+      const card = getCard(getColumn(page, fromStatus), ITEM_TITLE);
+      await expect(card).toBeAttached();
+      await showColumn(page, fromStatus);
+      await dragTo(page, card, getStatusTile(page, toStatus));
+    }
+    await tapButton(page, 'Move to Done');
+    const statusSql = `SELECT status FROM action_items
+      JOIN users ON users.id = owner_id WHERE users.email = $1`;
+    await expect
+      .poll(() => queryDatabase(backend.databaseUrl, statusSql, [login.email]))
+      .toEqual([{ status: 'done' }]);
+  });
+
+  await test.step('restart the server and the app', async () => {
+    await backend.restartApi();
+    await page.reload();
+    await expectSavedWork(page);
+  });
+
+  await test.step('find the same data on a phone that has no cache', async () => {
+    const secondPhone = await createDevice();
+    await signIn(secondPhone, login);
+    await expectSavedWork(secondPhone);
+    for (const email of assigneeEmails) expect(inbox.getMessages(email)).toHaveLength(1);
+  });
+});
