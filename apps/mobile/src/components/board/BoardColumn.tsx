@@ -2,13 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref, useCallback } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
 import { DragList } from '@/components/drag/DragList';
 import { getBeforeIdForStep } from '@/components/drag/reorderStep';
 import { useDropState } from '@/components/drag/useDropState';
 import { isItemOverdue } from '@/domain/boardColumns';
 import type { Status } from '@/domain/transitions';
 import type { CardDrop } from '@/hooks/useBoardMoves';
-import { useRefresh } from '@/hooks/useRefresh';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 import type { ActionItem } from '@/types/api';
@@ -41,7 +41,6 @@ export const BoardColumn = memo(function BoardColumn({
   onDrop,
 }: BoardColumnProps): ReactElement {
   const { colors } = useTheme();
-  const { isRefreshing, refresh } = useRefresh();
   const isRefused = useDropState(status) === 'refused';
 
   const handleMoveAction = useCallback(
@@ -99,8 +98,7 @@ export const BoardColumn = memo(function BoardColumn({
             onAddItem={onAddItem}
           />
         }
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={<SyncRefreshControl />}
         nestedScrollEnabled
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

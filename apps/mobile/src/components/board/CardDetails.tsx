@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   },
   assignees: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: 80,
     minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,16 +30,15 @@ export function DragRow({ listId, itemId, index, rowGap, children }: DragRowProp
     [itemId, liftRow, listId, panGesture],
   );
 
+  if (activeDrag?.itemId === itemId) {
+    return <View style={{ height: activeDrag.row.source.height }} />;
+  }
   return (
     <GestureDetector gesture={liftGesture}>
       <View collapsable={false} style={{ paddingBottom: rowGap }}>
-        {activeDrag?.itemId === itemId ? (
-          <View style={{ height: activeDrag.row.height }} />
-        ) : (
-          <DragShift listId={listId} index={index}>
-            {children}
-          </DragShift>
-        )}
+        <DragShift listId={listId} index={index}>
+          {children}
+        </DragShift>
       </View>
     </GestureDetector>
   );
