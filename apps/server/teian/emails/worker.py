@@ -7,6 +7,7 @@ from uuid import UUID
 from apscheduler.events import EVENT_SCHEDULER_SHUTDOWN
 from apscheduler.schedulers.base import BaseScheduler
 
+from teian.clock import get_current_time
 from teian.database import SessionFactory
 from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
 from teian.emails.reminders import enqueue_due_reminders
@@ -47,6 +48,12 @@ def schedule_email_jobs(
 ) -> None:
     dispatcher = EmailDispatcher(session_factory, settings)
     scheduler.add_job(dispatcher.dispatch_due_jobs, "interval", seconds=POLL_INTERVAL_SECONDS)
-    scheduler.add_job(enqueue_due_reminders, "interval", minutes=1, args=[session_factory])
+    scheduler.add_job(
+        enqueue_due_reminders,
+        "interval",
+        minutes=1,
+        next_run_time=get_current_time(),
+        args=[session_factory],
+    )
     # Waiting for running deliveries records their results, so that a restart resends nothing.
     scheduler.add_listener(lambda _event: dispatcher.executor.shutdown(), EVENT_SCHEDULER_SHUTDOWN)
