@@ -1,0 +1,195 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { selectReportById } from '@/store/selectors/entities';
+import { createTestStore } from '@/testing/createTestStore';
+import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
+import { renderScreen } from '@/testing/renderWithProviders';
+import type { Report } from '@/types/api';
+
+import { ReportEditorScreen } from './ReportEditorScreen';
+
+const maya = buildParticipant({ name: 'Maya Ortiz', color: '#DC2626' });
+const dev = buildParticipant({ name: 'Dev Rao', color: '#7C3AED' });
+
+function renderEditor(overrides: Partial<Report> = {}, otherReports: Report[] = []) {
+  const report = buildReport({ participants: [maya, dev], ...overrides });
+  const store = createTestStore({ reports: [report, ...otherReports] });
+  const openEditor = () =>
+    renderScreen('ReportEditor', ReportEditorScreen, { store, params: { reportId: report.id } });
+  openEditor();
+  return { openEditor, getReport: () => selectReportById(store.getState(), report.id) };
+}
+
+async function press(role: string, name: string | RegExp) {
+  const control = screen.getByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('details', () => {
+  it('saves the title during typing and keeps its trailing space in the field', async () => {
+    const { getReport } = renderEditor({ participants: [] });
+    enterText('Title', 'Fewer errors ');
+    await advanceTime(1000);
+    expect(getReport()?.title).toBe('Fewer errors');
+    expect(screen.getByLabelText('Title')).toHaveProp('value', 'Fewer errors ');
+  });
+
+  it('saves the last edit when the tab is left before the delay', async () => {
+    const { getReport } = renderEditor({ participants: [] });
+    enterText('Problem statement', 'Why?');
+    await press('tab', /^People/);
+    expect(getReport()?.problem).toBe('Why?');
+  });
+
+  it('keeps an invalid title as a draft with its error', async () => {
+    const { getReport, openEditor } = renderEditor({ participants: [], title: 'Saved' });
+    enterText('Title', 'a'.repeat(121));
+    screen.unmount();
+    openEditor();
+    await advanceTime(1000);
+    expect(screen.getByText('Use 120 characters or fewer.')).toBeVisible();
+    expect(getReport()?.title).toBe('Saved');
+  });
+
+  it('moves ideas along with a renamed section', async () => {
+    const idea = buildIdea({ participantId: maya.id, sectionLabel: 'Tools' });
+    const { getReport } = renderEditor({ sections: ['Tools'], ideas: [idea] });
+    await press('tab', 'Details');
+    await press('button', 'Edit section Tools');
+    enterText('Section name', 'Equipment');
+    await press('button', 'Done');
+    expect(getReport()?.ideas[0]?.sectionLabel).toBe('Equipment');
+  });
+});
+
+describe('people', () => {
+  it('adds the user in their default color', async () => {
+    const { getReport } = renderEditor({ participants: [] });
+    await press('tab', /^People/);
+    await press('button', 'Add me');
+    expect(getReport()?.participants).toMatchObject([{ name: 'Mei Tanaka', color: '#2563EB' }]);
+  });
+
+  it('copies people and sections from another report', async () => {
+    const source = buildReport({ title: 'Earlier', participants: [maya, dev], sections: ['Cost'] });
+    const { getReport } = renderEditor({ participants: [] }, [source]);
+    await press('tab', /^People/);
+    await press('button', 'Copy from a report');
+    await press('button', /Earlier/);
+    expect(getReport()).toMatchObject({
+      sections: ['Cost'],
+      participants: [maya, dev].map(({ name, color }) => ({ name, color })),
+    });
+  });
+
+  it('explains why a person with ideas cannot be removed', async () => {
+    renderEditor({ ideas: [buildIdea({ participantId: maya.id })] });
+    await press('tab', /^People/);
+    await press('button', /Maya Ortiz/);
+    expect(screen.getByText(/first delete their 1 idea/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remove person' })).toBeNull();
+  });
+});
+
+describe('add bar', () => {
+  it('keeps the participant and the section after Add', async () => {
+    const { getReport } = renderEditor({ sections: ['Tools'] });
+    await press('radio', 'Dev Rao');
+    await press('button', 'Section: none');
+    await press('radio', 'Tools');
+    for (const text of ['First', 'Second']) {
+      enterText('New idea', text);
+      await press('button', 'Add idea');
+    }
+    expect(getReport()?.ideas).toMatchObject([
+      { text: 'First', participantId: dev.id, sectionLabel: 'Tools' },
+      { text: 'Second', participantId: dev.id, sectionLabel: 'Tools' },
+    ]);
+  });
+
+  it('adds one idea for two taps during one save', async () => {
+    const { getReport } = renderEditor();
+    enterText('New idea', 'Oil');
+    fireEvent.press(screen.getByRole('button', { name: 'Add idea' }));
+    await press('button', 'Add idea');
+    expect(getReport()?.ideas).toHaveLength(1);
+  });
+
+  it('keeps text that is typed during the save', async () => {
+    renderEditor();
+    enterText('New idea', 'Oil');
+    fireEvent.press(screen.getByRole('button', { name: 'Add idea' }));
+    enterText('New idea', 'OilNe');
+    await waitFor(() => expect(screen.getByLabelText('New idea')).toHaveDisplayValue('Ne'));
+  });
+
+  it('offers to add a pasted list as one idea per line', async () => {
+    const { getReport } = renderEditor();
+    enterText('New idea', '- Oil\r\n\r\n• Clamps\r\n1. Film');
+    await press('button', 'Add as 3 ideas, one per line');
+    expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['Oil', 'Clamps', 'Film']);
+  });
+});
+
+describe('idea sheet', () => {
+  const ideas = ['One', 'Two', 'Three'].map((text) => buildIdea({ participantId: maya.id, text }));
+
+  it('changes the text and the participant', async () => {
+    const { getReport } = renderEditor({ ideas });
+    await press('button', /^Two/);
+    enterText('Idea', 'Two, edited');
+    const sheet = within(screen.getByLabelText('Edit idea'));
+    await act(async () => fireEvent.press(sheet.getByRole('radio', { name: 'Dev Rao' })));
+    await press('button', 'Done');
+    expect(getReport()?.ideas[1]).toMatchObject({ text: 'Two, edited', participantId: dev.id });
+  });
+
+  it('reorders without a drag', async () => {
+    const { getReport } = renderEditor({ ideas });
+    await press('button', /^Two/);
+    await press('button', 'Move up');
+    expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['Two', 'One', 'Three']);
+  });
+
+  it('restores a deleted idea to its index on Undo', async () => {
+    const { getReport } = renderEditor({ ideas });
+    await press('button', /^Two/);
+    await press('button', 'Delete idea');
+    expect(getReport()?.ideas).toHaveLength(2);
+    await press('button', 'Undo');
+    expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['One', 'Two', 'Three']);
+  });
+
+  it('keeps the last idea of a complete report', async () => {
+    renderEditor({ status: 'complete', ideas: ideas.slice(0, 1) });
+    await press('button', /^One/);
+    expect(screen.getByRole('button', { name: 'Delete idea' })).toBeDisabled();
+  });
+});
+
+it('refuses to complete a report without ideas', async () => {
+  const { getReport } = renderEditor();
+  await press('button', 'Mark complete');
+  expect(screen.getByText(/Add at least one idea/)).toBeOnTheScreen();
+  expect(getReport()?.status).toBe('draft');
+});
+
+it('shows the right remaining time after the app was suspended', async () => {
+  renderEditor();
+  await press('button', 'Set a timer');
+  await press('button', '10 min');
+  jest.setSystemTime(Date.now() + 4 * 60_000);
+  await advanceTime(250);
+  expect(screen.getByText('06:00')).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { DeviceServices } from '@/device/DeviceServices';
+import { createTestStore } from '@/testing/createTestStore';
+import { buildActionItem, buildIdea, buildParticipant, buildReport } from '@/testing/factories';
+import { renderScreen } from '@/testing/renderWithProviders';
+
+import { ReportViewScreen } from './ReportViewScreen';
+
+const maya = buildParticipant({ name: 'Maya Ortiz' });
+const report = buildReport({
+  title: 'Line 3/4: why?',
+  sessionDate: '2027-03-01',
+  participants: [maya],
+  ideas: [buildIdea({ participantId: maya.id })],
+});
+const actionItems = [
+  buildActionItem({ title: 'Order clamps', reportId: report.id, status: 'in_review' }),
+  buildActionItem({ title: 'Unlinked item' }),
+];
+
+function renderView(deviceServices: Partial<DeviceServices> = {}, reportId = report.id) {
+  const store = createTestStore({ reports: [report], actionItems });
+  return renderScreen('ReportView', ReportViewScreen, {
+    store,
+    deviceServices,
+    params: { reportId },
+  });
+}
+
+async function pressExport() {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Export PDF' })));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('ReportViewScreen', () => {
+  it('lists only the linked action items, with their status', () => {
+    renderView();
+    expect(screen.getByRole('button', { name: /Order clamps/ })).toHaveTextContent(/In Review/);
+    expect(screen.queryByText('Unlinked item')).toBeNull();
+  });
+
+  it('says so when the report is missing', () => {
+    renderView({}, 'deleted-report');
+    expect(screen.getByText('This report is no longer here')).toBeOnTheScreen();
+  });
+
+  it('exports the chosen grouping under the title and date', async () => {
+    const { deviceServices } = renderView();
+    fireEvent.press(screen.getByRole('tab', { name: 'By section' }));
+    await pressExport();
+    expect(deviceServices.createPdf).toHaveBeenCalledWith({
+      html: expect.stringContaining('No section'),
+      fileName: 'Line 3 4 why 2027-03-01.pdf',
+    });
+  });
+
+  it('opens one share sheet for two taps', async () => {
+    const sharePdf = jest.fn(() => new Promise<void>(() => {}));
+    renderView({ sharePdf });
+    await pressExport();
+    await pressExport();
+    expect(sharePdf).toHaveBeenCalledTimes(1);
+  });
+
+  it('exports again after a share promise that never settles', async () => {
+    const sharePdf = jest.fn(() => new Promise<void>(() => {}));
+    renderView({ sharePdf });
+    await pressExport();
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await pressExport();
+    expect(sharePdf).toHaveBeenCalledTimes(2);
+  });
+
+  it('shows an error when the PDF cannot be created', async () => {
+    renderView({ createPdf: jest.fn().mockRejectedValue(new Error('ENOSPC')) });
+    await pressExport();
+    expect(screen.getByText('The PDF couldn’t be exported. Try again.')).toBeOnTheScreen();
+  });
+});
