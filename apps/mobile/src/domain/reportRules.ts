@@ -13,7 +13,7 @@ export const SECTION_SETS: readonly (readonly string[])[] = [
   ['People', 'Process', 'Equipment'],
   ['Safety', 'Quality', 'Delivery', 'Cost'],
   ['Start', 'Stop', 'Continue'],
-  ['People', 'Machine', 'Method', 'Material', 'Measurement', 'Environment'],
+  ['People', 'Machine', 'Method', 'Material'],
 ];
 
 export function includesName(names: readonly string[], name: string): boolean {

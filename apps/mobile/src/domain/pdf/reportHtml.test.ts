@@ -1,3 +1,4 @@
+import { sortIdeas } from '@/sync/serverResult';
 import {
   buildActionItem,
   buildAssignment,
@@ -42,6 +43,16 @@ describe('buildReportHtml', () => {
     ['section', /Tools 1 idea MO Use clamps .* No section 1 idea DR Film it/],
   ] as const)('lists every idea with its author, grouped by %s', (grouping, expectedPattern) => {
     expect(extractText(buildReportHtml(report, [], grouping))).toMatch(expectedPattern);
+  });
+
+  it('prints ideas with equal positions in one order, however they were received', () => {
+    const ideas = ['b', 'c', 'a'].map((id) =>
+      buildIdea({ id, text: `Idea ${id}`, position: 7, participantId: maya.id }),
+    );
+    for (const receivedIdeas of [ideas, [...ideas].reverse()]) {
+      const html = buildReportHtml(sortIdeas({ ...report, ideas: receivedIdeas }), [], 'order');
+      expect(extractText(html)).toMatch(/Idea a .* Idea b .* Idea c/);
+    }
   });
 
   it('asks the print engine to keep the participant colors', () => {

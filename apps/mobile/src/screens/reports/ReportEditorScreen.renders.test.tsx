@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { IdeaCard } from '@/components/reports/IdeaCard';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
+import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
 import { renderScreen } from '@/testing/renderWithProviders';
 
 import { ReportEditorScreen } from './ReportEditorScreen';
@@ -35,6 +36,7 @@ async function addIdea(text: string) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add idea' })));
 }
 
+beforeEach(mockScrollViewTag);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

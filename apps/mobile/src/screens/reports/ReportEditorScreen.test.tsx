@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { selectReportById } from '@/store/selectors/entities';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
+import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
 import { renderScreen } from '@/testing/renderWithProviders';
 import type { Report } from '@/types/api';
 
@@ -33,6 +34,7 @@ async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+beforeEach(mockScrollViewTag);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -1,6 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { ContributionLinkButton } from '@/components/reports/editor/ContributionLinkButton';
 import { DetailsTab } from '@/components/reports/editor/DetailsTab';
@@ -27,6 +29,21 @@ function ReportEditor({ report }: { report: Report }): ReactElement {
     requestAnimationFrame(() => listRef.current?.scrollToEnd());
   }
 
+  function renderNextStep(label: string, nextTab: EditorTab): ReactElement {
+    return (
+      <BottomBar isColumn>
+        <Button label={label} onPress={() => setTab(nextTab)} />
+      </BottomBar>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (hasAddBar) return <IdeaAddBar report={report} onAdded={scrollToLastIdea} />;
+    if (report.ideas.length > 0) return null;
+    if (tab === 'details') return renderNextStep('Next: who’s here?', 'people');
+    return hasParticipants ? renderNextStep('Next: collect ideas', 'ideas') : null;
+  }
+
   return (
     <Screen
       avoidsKeyboard={hasAddBar}
@@ -41,10 +58,10 @@ function ReportEditor({ report }: { report: Report }): ReactElement {
           </NoCriticismBanner>
         </>
       }
-      footer={hasAddBar && <IdeaAddBar report={report} onAdded={scrollToLastIdea} />}
+      footer={renderFooter()}
     >
-      {tab === 'details' && <DetailsTab report={report} onContinue={() => setTab('people')} />}
-      {tab === 'people' && <PeopleTab report={report} onContinue={() => setTab('ideas')} />}
+      {tab === 'details' && <DetailsTab report={report} />}
+      {tab === 'people' && <PeopleTab report={report} />}
       {tab === 'ideas' && (
         <IdeasTab report={report} listRef={listRef} onAddPeople={() => setTab('people')} />
       )}

@@ -70,7 +70,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
       actions={
         <>
           <IconButton
-            icon="archive-outline"
+            icon="trash-outline"
             label="Recently deleted"
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />

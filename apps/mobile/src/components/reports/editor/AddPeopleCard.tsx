@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Notice } from '@/components/common/Notice';
-import { Text } from '@/components/common/Text';
 import { parseNames } from '@/domain/pastedList';
 import {
   getAddParticipantsError,
@@ -19,6 +18,7 @@ import { selectCurrentUser, selectReports } from '@/store/selectors/entities';
 import { spacing } from '@/theme/layout';
 import type { Report } from '@/types/api';
 
+import { CardHeading } from './CardHeading';
 import { ChipRow } from './ChipRow';
 import { CopySetupSheet } from './CopySetupSheet';
 import { EntryField } from './EntryField';
@@ -51,13 +51,10 @@ export function AddPeopleCard({ report }: { report: Report }): ReactElement {
   }
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="bodySmall" weight="semibold">
-        Who’s here?
-      </Text>
+      <CardHeading title="Who’s here?" hint="Type a name, or paste a whole list." />
       <EntryField
         label="Name"
         placeholder="Name"
-        hint="Or paste a list, with commas or one name per line."
         buttonLabel="Add person"
         draft={draft}
         onAdd={addTypedNames}
@@ -98,5 +95,5 @@ export function AddPeopleCard({ report }: { report: Report }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

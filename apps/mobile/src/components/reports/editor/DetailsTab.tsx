@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
@@ -12,21 +11,13 @@ import { DeleteReportDialog } from '../DeleteReportDialog';
 import { DetailsCard } from './DetailsCard';
 import { SectionsCard } from './SectionsCard';
 
-interface DetailsTabProps {
-  report: Report;
-  onContinue: () => void;
-}
-
-export function DetailsTab({ report, onContinue }: DetailsTabProps): ReactElement {
+export function DetailsTab({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   return (
     <ScreenScrollView>
       <DetailsCard report={report} />
       <SectionsCard report={report} />
-      {report.participants.length === 0 && (
-        <Button label="Next: who’s here?" onPress={onContinue} />
-      )}
       <Card isPadded={false}>
         <ListRow
           icon="document-text-outline"

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
-import { Text } from '@/components/common/Text';
 import { Field } from '@/components/forms/Field';
 import { TEXT_RULES } from '@/domain/reportFields';
 import { getDeleteIdeaRefusal } from '@/domain/reportRules';
@@ -83,23 +81,24 @@ export function IdeaSheet({ report, idea, onMove, onClose }: IdeaSheetProps): Re
           />
         </Field>
       )}
-      <View style={styles.row}>
-        <Text aria-live="polite" variant="bodySmall" weight="semibold" style={styles.fill}>
-          {`Position ${index + 1} of ${report.ideas.length}`}
-        </Text>
-        <IconButton
-          icon="arrow-up"
-          label="Move up"
-          isDisabled={index === 0}
-          onPress={() => onMove(idea.id, 'up')}
-        />
-        <IconButton
-          icon="arrow-down"
-          label="Move down"
-          isDisabled={index === report.ideas.length - 1}
-          onPress={() => onMove(idea.id, 'down')}
-        />
-      </View>
+      <Field label={`Position ${index + 1} of ${report.ideas.length}`}>
+        <View style={styles.row}>
+          <Button
+            label="Move up"
+            variant="secondary"
+            isDisabled={index === 0}
+            onPress={() => onMove(idea.id, 'up')}
+            style={styles.fill}
+          />
+          <Button
+            label="Move down"
+            variant="secondary"
+            isDisabled={index === report.ideas.length - 1}
+            onPress={() => onMove(idea.id, 'down')}
+            style={styles.fill}
+          />
+        </View>
+      </Field>
       {deleteRefusal && (
         <Notice tone="neutral" icon="information-circle-outline" message={deleteRefusal} />
       )}

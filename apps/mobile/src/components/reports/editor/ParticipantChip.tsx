@@ -42,7 +42,11 @@ export function ParticipantChip({
         style={[
           isTile ? styles.tile : styles.pill,
           isSelected
-            ? { backgroundColor, borderColor: colors.primary }
+            ? {
+                backgroundColor,
+                borderColor: colors.primary,
+                boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+              }
             : { borderColor: idleBorderColor },
         ]}
       >
@@ -70,7 +74,7 @@ const styles = StyleSheet.create({
     gap: 6,
     padding: spacing.xs,
     paddingRight: spacing.md,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   tile: {
@@ -78,7 +82,7 @@ const styles = StyleSheet.create({
     gap: 1,
     paddingTop: 3,
     paddingBottom: 1,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
   name: { flexShrink: 1, maxWidth: '100%' },

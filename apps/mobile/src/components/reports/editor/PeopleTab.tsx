@@ -1,7 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { ListRow } from '@/components/common/ListRow';
@@ -14,19 +13,13 @@ import type { Report } from '@/types/api';
 import { AddPeopleCard } from './AddPeopleCard';
 import { ParticipantSheet } from './ParticipantSheet';
 
-interface PeopleTabProps {
-  report: Report;
-  onContinue: () => void;
-}
-
-export function PeopleTab({ report, onContinue }: PeopleTabProps): ReactElement {
+export function PeopleTab({ report }: { report: Report }): ReactElement {
   const [editedParticipantId, setEditedParticipantId] = useState<string>();
   const editedParticipant = report.participants.find(({ id }) => id === editedParticipantId);
-  const hasParticipants = report.participants.length > 0;
   return (
     <ScreenScrollView>
       <AddPeopleCard report={report} />
-      {hasParticipants && (
+      {report.participants.length > 0 && (
         <Card isPadded={false}>
           {getContributions(report).map(({ participant, ideaCount }, index) => (
             <Fragment key={participant.id}>
@@ -40,9 +33,6 @@ export function PeopleTab({ report, onContinue }: PeopleTabProps): ReactElement 
             </Fragment>
           ))}
         </Card>
-      )}
-      {hasParticipants && report.ideas.length === 0 && (
-        <Button label="Next: collect ideas" onPress={onContinue} />
       )}
       {editedParticipant && (
         <ParticipantSheet

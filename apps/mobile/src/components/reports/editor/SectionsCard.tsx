@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { Text } from '@/components/common/Text';
 import { TEXT_RULES } from '@/domain/reportFields';
 import { getSectionLabelError, MAX_SECTION_COUNT, SECTION_SETS } from '@/domain/reportRules';
 import { normalizeLine } from '@/domain/text';
@@ -12,6 +11,7 @@ import { useUpdateReport } from '@/hooks/useUpdateReport';
 import { spacing } from '@/theme/layout';
 import type { Report } from '@/types/api';
 
+import { CardHeading } from './CardHeading';
 import { ChipRow } from './ChipRow';
 import { EntryField } from './EntryField';
 import { SectionSheet } from './SectionSheet';
@@ -31,16 +31,14 @@ export function SectionsCard({ report }: { report: Report }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View>
-        <Text role="heading" variant="bodySmall" weight="semibold">
-          Sections
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {sections.length === 0
+      <CardHeading
+        title="Sections"
+        hint={
+          sections.length === 0
             ? `Optional. Sort ideas under a ready set, or up to ${MAX_SECTION_COUNT} labels of your own.`
-            : `${sections.length} of ${MAX_SECTION_COUNT}. Tap one to rename or remove it.`}
-        </Text>
-      </View>
+            : `${sections.length} of ${MAX_SECTION_COUNT}. Tap one to rename or remove it.`
+        }
+      />
       <ChipRow>
         {sections.map((label) => (
           <Chip

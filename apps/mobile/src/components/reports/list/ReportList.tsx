@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/FloatingButton';
+import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
 import type { ReportMatch } from '@/domain/reportSearch';
-import { useRefresh } from '@/hooks/useRefresh';
 import { SCREEN_PADDING } from '@/theme/layout';
 import type { Report } from '@/types/api';
 
@@ -14,7 +14,6 @@ import { SwipeableReportRow } from './SwipeableReportRow';
 
 export function ReportList({ matches }: { matches: readonly ReportMatch[] }): ReactElement {
   const navigation = useNavigation();
-  const { isRefreshing, refresh } = useRefresh();
   const [reportToDelete, setReportToDelete] = useState<Report>();
 
   function openReport({ id, status }: Report): void {
@@ -36,8 +35,7 @@ export function ReportList({ matches }: { matches: readonly ReportMatch[] }): Re
         )}
         // A new report is inserted first, and anchoring would leave it above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={<SyncRefreshControl />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Text } from '@/components/common/Text';
 import { groupIdeas, type AttributedIdea, type IdeaGrouping } from '@/domain/ideaGroups';
 import { normalizeLine, truncateText } from '@/domain/text';
 import { SCREEN_PADDING, spacing } from '@/theme/layout';
@@ -81,9 +82,9 @@ export function ReportContents({
             isSectionHidden={grouping === 'section'}
             trailing={
               <IconButton
-                icon="add-circle-outline"
+                icon="clipboard-outline"
                 label={`Turn into an action item: ${row.entry.idea.text}`}
-                size={22}
+                size={20}
                 color="textSecondary"
                 onPress={() => addActionItem(row.entry.idea)}
               />
@@ -116,12 +117,17 @@ export function ReportContents({
               message="No ideas yet. Edit the report to add the first one."
             />
           ) : (
-            <SegmentedControl
-              label="Group ideas"
-              options={GROUPING_OPTIONS}
-              value={grouping}
-              onChange={onGroupingChange}
-            />
+            <>
+              <SegmentedControl
+                label="Group ideas"
+                options={GROUPING_OPTIONS}
+                value={grouping}
+                onChange={onGroupingChange}
+              />
+              <Text variant="caption" color="textSecondary">
+                Tap an idea’s clipboard to turn it into an action item.
+              </Text>
+            </>
           )}
         </View>
       }
