@@ -12,7 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ThemeProvider } from '@/components/common/ThemeProvider';
-import { ToastHost } from '@/components/common/ToastHost';
+import { ToastProvider } from '@/components/common/ToastProvider';
 import { DeviceServicesContext, type DeviceServices } from '@/device/DeviceServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { StoreProvider } from '@/store/StoreProvider';
@@ -54,10 +54,11 @@ function AppContent(): ReactElement {
   }, []);
   return (
     <ThemeProvider>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
-      <ToastHost edge="bottom" />
+      <ToastProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </ToastProvider>
     </ThemeProvider>
   );
 }

@@ -25,11 +25,12 @@ export function createTextSchema({
 }
 
 // Unlike zod's own pattern, this one accepts international addresses, which the server accepts.
-const LOCAL_ATOM = /[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+/u.source;
-const DOMAIN_LABEL = /(?!-)[\p{L}\p{M}\p{N}-]{1,63}(?<!-)/u.source;
+const LETTERS = 'a-z\\u00C0-\\u1FFF\\u3040-\\uD7FF';
+const LOCAL_ATOM = `[${LETTERS}\\d!#$%&'*+/=?^_\`{|}~-]+`;
+const DOMAIN_LABEL = `[${LETTERS}\\d]([${LETTERS}\\d-]{0,61}[${LETTERS}\\d])?`;
 const EMAIL_PATTERN = new RegExp(
-  `^${LOCAL_ATOM}(\\.${LOCAL_ATOM})*@(${DOMAIN_LABEL}\\.)+[\\p{L}\\p{M}]{2,63}$`,
-  'u',
+  `^${LOCAL_ATOM}(\\.${LOCAL_ATOM})*@(${DOMAIN_LABEL}\\.)+[${LETTERS}]{2,63}$`,
+  'i',
 );
 // The server refuses these top-level domains, which cannot receive mail.
 const RESERVED_DOMAIN_PATTERN = /\.(arpa|invalid|local|localhost|onion|test)$/;

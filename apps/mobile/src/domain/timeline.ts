@@ -32,7 +32,8 @@ function createEvents(
   return at === null ? [] : [{ id: `${kind}:${sourceId}`, kind, at, text }];
 }
 
-function toMoveEvent({ id, from, to, at }: StatusChange): TimelineEvent {
+function toMoveEvent({ from, to, at, ...change }: StatusChange): TimelineEvent {
+  const id = `move:${change.id}`;
   const statusLabel = STATUS_LABELS[to];
   return isSendBack(from, to)
     ? { id, at, statusLabel, kind: 'sentBack', text: 'Sent back to' }
@@ -40,7 +41,7 @@ function toMoveEvent({ id, from, to, at }: StatusChange): TimelineEvent {
 }
 
 function toCommentEvent({ id, createdAt, text }: Comment, authorName: string): TimelineEvent {
-  return { id, kind: 'comment', at: createdAt, text, authorName };
+  return { id: `comment:${id}`, kind: 'comment', at: createdAt, text, authorName };
 }
 
 /** Of two events with the same time, the later one in `events` is the newer. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import {
@@ -34,11 +34,15 @@ export function useActionItemForm(
   }));
   const form = useForm({ resolver: zodResolver(actionItemFormSchema), defaultValues });
 
+  // The form still reports blur and submit events while its screen slides away.
+  const isDiscardedRef = useRef(false);
+
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
+          if (isDiscardedRef.current) return;
           const draft = serializeDraft(toFormValues(initialFields), values);
           drafts.setDraft(draftKey, draft);
           setHasChanges(draft !== '');
@@ -47,5 +51,10 @@ export function useActionItemForm(
     [form, drafts, draftKey, initialFields],
   );
 
-  return { form, hasChanges, discardDraft: () => drafts.setDraft(draftKey, '') };
+  function discardDraft(): void {
+    isDiscardedRef.current = true;
+    drafts.setDraft(draftKey, '');
+  }
+
+  return { form, hasChanges, discardDraft };
 }

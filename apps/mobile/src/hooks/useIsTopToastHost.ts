@@ -1,10 +1,10 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
-let mountedHostIds: string[] = [];
+let modalHostIds: string[] = [];
 const listeners = new Set<() => void>();
 
-function setMountedHostIds(hostIds: string[]): void {
-  mountedHostIds = hostIds;
+function setModalHostIds(hostIds: string[]): void {
+  modalHostIds = hostIds;
   listeners.forEach((listener) => listener());
 }
 
@@ -14,11 +14,14 @@ function subscribe(listener: () => void): () => void {
 }
 
 /** A native modal covers the whole app, so each has its own host and the newest shows the toast. */
-export function useIsTopToastHost(): boolean {
+export function useIsTopToastHost(isInModal: boolean): boolean {
   const hostId = useId();
   useEffect(() => {
-    setMountedHostIds([...mountedHostIds, hostId]);
-    return () => setMountedHostIds(mountedHostIds.filter((id) => id !== hostId));
-  }, [hostId]);
-  return useSyncExternalStore(subscribe, () => mountedHostIds.at(-1) === hostId);
+    if (!isInModal) return;
+    setModalHostIds([...modalHostIds, hostId]);
+    return () => setModalHostIds(modalHostIds.filter((id) => id !== hostId));
+  }, [hostId, isInModal]);
+  return useSyncExternalStore(subscribe, () =>
+    isInModal ? modalHostIds.at(-1) === hostId : modalHostIds.length === 0,
+  );
 }

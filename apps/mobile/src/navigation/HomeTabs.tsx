@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/common/Icon';
+import { TAB_BAR_HEIGHT } from '@/theme/layout';
 import { fontFamilies } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
@@ -13,8 +14,6 @@ import { boardTab } from './screens/board';
 import { learnTab } from './screens/learn';
 import { profileTab } from './screens/profile';
 import { reportsTab } from './screens/reports';
-
-const TAB_BAR_HEIGHT = 58;
 
 const TAB_ICONS = {
   Reports: 'bulb',

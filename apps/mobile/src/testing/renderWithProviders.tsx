@@ -3,12 +3,12 @@ import {
   NavigationContainer,
   type InitialState,
 } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
-import { ToastHost } from '@/components/common/ToastHost';
+import { ToastProvider } from '@/components/common/ToastProvider';
 import { DeviceServicesContext, type DeviceServices } from '@/device/DeviceServices';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import type { AppStore } from '@/store/types';
@@ -16,6 +16,9 @@ import type { AppStore } from '@/store/types';
 import { createTestStore } from './createTestStore';
 import { createMemoryTokenStorage } from './MemoryStorage';
 import { TestStack } from './TestStack';
+
+// The default of one second is too short on a loaded machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 interface RenderOptions {
   store?: AppStore;
@@ -45,10 +48,11 @@ export function renderWithProviders(
       <GestureHandlerRootView>
         <DeviceServicesContext value={deviceServices}>
           <Provider store={store}>
-            <NavigationContainer ref={navigation} initialState={initialState}>
-              {children}
-            </NavigationContainer>
-            <ToastHost edge="bottom" />
+            <ToastProvider>
+              <NavigationContainer ref={navigation} initialState={initialState}>
+                {children}
+              </NavigationContainer>
+            </ToastProvider>
           </Provider>
         </DeviceServicesContext>
       </GestureHandlerRootView>

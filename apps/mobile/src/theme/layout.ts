@@ -5,6 +5,7 @@ export const radii = { control: 10, card: 12, dialog: 16, sheet: 20, pill: 999 }
 export const SCREEN_PADDING = spacing.lg;
 export const CONTROL_HEIGHT = 48;
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 58;
 export const MAX_CONTENT_WIDTH = 720;
 
 export const shadows = {

@@ -28,6 +28,7 @@ export function ActionItemFormFields({ form, isNew }: ActionItemFormFieldsProps)
           label="Title"
           placeholder="What needs to be done?"
           characterLimit={LIMITS.ActionItemCreate.title.maxLength}
+          multiline
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('description')}
@@ -36,7 +37,7 @@ export function ActionItemFormFields({ form, isNew }: ActionItemFormFieldsProps)
           control={control}
           name="description"
           label="Description"
-          placeholder="Optional: details, and what done looks like"
+          placeholder="What does done look like? (optional)"
           characterLimit={LIMITS.ActionItemCreate.description.maxLength}
           multiline
           minLineCount={3}

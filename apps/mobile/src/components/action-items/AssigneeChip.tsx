@@ -50,6 +50,7 @@ export function AssigneeChip({ assignee, onEditName, onRemove }: AssigneeChipPro
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
   },
   person: {
     minHeight: MIN_TOUCH_SIZE,
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

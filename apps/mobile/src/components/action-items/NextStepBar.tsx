@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MoveDialogs } from '@/components/board/MoveDialogs';
 import { BottomBar } from '@/components/common/BottomBar';
@@ -11,6 +11,8 @@ import type { ActionItem } from '@/types/api';
 
 // The next step's button replaces the one just pressed, so a double tap would take two steps.
 const DOUBLE_TAP_INTERVAL_MS = 500;
+// Two buttons fit their labels on one line beside icons from this width, at the default font size.
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface NextStepBarProps {
   item: ActionItem;
@@ -29,6 +31,11 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
 
   const needsAcknowledgement = item.status === 'todo' && !item.acknowledged;
 
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = item.status !== 'in_review' || width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const nextStepIcon =
+    needsAcknowledgement || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
+
   function takeNextStep(): void {
     setIsThrottled(true);
     void (needsAcknowledgement
@@ -41,7 +48,7 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
       {item.status === 'in_review' && (
         <Button
           variant="secondary"
-          icon="arrow-undo-outline"
+          icon={hasIcons ? 'arrow-undo-outline' : undefined}
           label="Send back"
           isDisabled={isThrottled}
           onPress={() => moveActionItem(item.id, 'in_progress')}
@@ -49,7 +56,7 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
         />
       )}
       <Button
-        icon={needsAcknowledgement || nextStatus === 'done' ? 'checkmark' : 'arrow-forward'}
+        icon={hasIcons ? nextStepIcon : undefined}
         label={needsAcknowledgement ? 'Mark acknowledged' : `Move to ${STATUS_LABELS[nextStatus]}`}
         isDisabled={isThrottled}
         onPress={takeNextStep}

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { contentColumn, SCREEN_PADDING, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
@@ -13,8 +14,11 @@ interface BottomBarProps {
 export function BottomBar({ isColumn = false, children }: BottomBarProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
     <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderColor: colors.border },

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { radii, SCREEN_PADDING, shadows, spacing } from '@/theme/layout';
 
 import { Button } from './Button';
@@ -18,6 +20,8 @@ interface FloatingButtonProps {
 }
 
 export function FloatingButton(props: FloatingButtonProps): ReactElement {
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  useToastClearance(tabBarHeight + SCREEN_PADDING + BUTTON_HEIGHT);
   return <Button {...props} style={styles.button} />;
 }
 

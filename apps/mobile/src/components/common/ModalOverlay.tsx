@@ -40,7 +40,7 @@ export function ModalOverlay({ label, onClose, children }: ModalOverlayProps): R
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
         </Animated.View>
         {children}
-        <ToastHost edge="top" />
+        <ToastHost isInModal />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   },
   largeTitle: { flexShrink: 0 },
   compactHeading: { flex: 1, alignItems: 'flex-start' },
-  compactTitle: { maxWidth: '100%', fontSize: 18 },
+  compactTitle: { fontSize: 18 },
   badge: { maxWidth: '100%', flexShrink: 1 },
   controls: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
 });

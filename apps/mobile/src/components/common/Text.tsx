@@ -37,6 +37,11 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  // Android's extra font padding pushes Poppins off the vertical center.
-  text: { includeFontPadding: false },
+  text: {
+    // A long address or URL breaks across lines instead of widening its row.
+    minWidth: 0,
+    maxWidth: '100%',
+    // Android's extra font padding pushes Poppins off the vertical center.
+    includeFontPadding: false,
+  },
 });

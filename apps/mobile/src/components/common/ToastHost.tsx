@@ -10,7 +10,14 @@ import { useIsTopToastHost } from '@/hooks/useIsTopToastHost';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { dismissToast, selectCurrentToast, type Toast } from '@/store/slices/toast';
 import { darkColors } from '@/theme/colors';
-import { CONTROL_HEIGHT, radii, SCREEN_PADDING, shadows, spacing } from '@/theme/layout';
+import {
+  CONTROL_HEIGHT,
+  radii,
+  SCREEN_PADDING,
+  shadows,
+  spacing,
+  TAB_BAR_HEIGHT,
+} from '@/theme/layout';
 import { darkTheme, ThemeContext } from '@/theme/useTheme';
 
 import { Button } from './Button';
@@ -20,8 +27,6 @@ import { Text } from './Text';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-// Clears the tab bar and a screen's bottom bar.
-const BOTTOM_OFFSET = 84;
 
 const TONE_ICONS = {
   info: { name: 'information-circle', color: 'primary' },
@@ -29,15 +34,25 @@ const TONE_ICONS = {
   error: { name: 'alert-circle', color: 'danger' },
 } as const;
 
-export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
+interface ToastHostProps {
+  /** In a modal the toast appears at the top, clear of the sheet's buttons. */
+  isInModal?: boolean;
+  /** The height of the controls at the bottom edge. The tab bar is always cleared. */
+  clearance?: number;
+}
+
+export function ToastHost({
+  isInModal = false,
+  clearance = 0,
+}: ToastHostProps): ReactElement | null {
   const toast = useAppSelector(selectCurrentToast);
-  const isTopHost = useIsTopToastHost();
+  const isTopHost = useIsTopToastHost(isInModal);
   const insets = useSafeAreaInsets();
   if (toast === null || !isTopHost) return null;
-  const position =
-    edge === 'top' ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const bottom = Math.max(clearance, insets.bottom + TAB_BAR_HEIGHT) + spacing.sm;
+  const position = isInModal ? { top: insets.top + spacing.sm } : { bottom };
   return (
-    <KeyboardStickyView enabled={edge === 'bottom'} style={[styles.host, position]}>
+    <KeyboardStickyView enabled={!isInModal} style={[styles.host, position]}>
       {/* Dark in both themes, so that it stands out from the cards under it. */}
       <ThemeContext value={darkTheme}>
         <ToastBar key={toast.id} toast={toast} />

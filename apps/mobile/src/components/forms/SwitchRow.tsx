@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Switch does not translate `aria-label` for the native control.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={12}

@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { selectActionItemById } from '@/store/selectors/entities';
+import { createTestStore } from '@/testing/createTestStore';
+import { buildActionItem, buildAssignment } from '@/testing/factories';
+import { renderScreen } from '@/testing/renderWithProviders';
+import type { ActionItem } from '@/types/api';
+
+import { ActionItemDetailScreen } from './ActionItemDetailScreen';
+
+function renderDetail(overrides: Partial<ActionItem> = {}) {
+  const item = buildActionItem(overrides);
+  const store = createTestStore({ actionItems: [item] });
+  const params = { actionItemId: item.id };
+  renderScreen('ActionItemDetail', ActionItemDetailScreen, { store, params });
+  return { getItem: () => selectActionItemById(store.getState(), item.id) };
+}
+
+const pressButton = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole('button', { name }));
+
+afterEach(() => jest.useRealTimers());
+
+it('offers the move to In Progress only after the acknowledgement', async () => {
+  renderDetail();
+  expect(screen.queryByRole('button', { name: 'Move to In Progress' })).toBeNull();
+
+  pressButton('Mark acknowledged');
+
+  expect(await screen.findByRole('button', { name: 'Move to In Progress' })).toBeOnTheScreen();
+});
+
+it('disables the next step briefly, so that a double tap takes one step', async () => {
+  jest.useFakeTimers();
+  renderDetail({ acknowledged: true });
+
+  pressButton('Move to In Progress');
+
+  expect(await screen.findByRole('button', { name: 'Move to In Review' })).toBeDisabled();
+});
+
+it('points out an assignee’s confirmation without acknowledging the item', () => {
+  const assignment = buildAssignment({ name: 'Sara', receiptConfirmedAt: '2027-01-05T08:00:00Z' });
+  renderDetail({ assignments: [assignment] });
+
+  expect(screen.getByText('Sara has it. Mark it acknowledged to start.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mark acknowledged' })).toBeEnabled();
+});
+
+it('adds a comment and clears the field', async () => {
+  const { getItem } = renderDetail();
+  fireEvent.changeText(screen.getByLabelText('Comment'), ' Parts arrive Friday. ');
+
+  pressButton('Add comment');
+
+  await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
+  expect(getItem()?.comments).toMatchObject([{ text: 'Parts arrive Friday.' }]);
+});
+
+it('refuses a blank comment', async () => {
+  const { getItem } = renderDetail();
+  fireEvent.changeText(screen.getByLabelText('Comment'), '  ');
+
+  pressButton('Add comment');
+
+  expect(await screen.findByText('Write a comment first.')).toBeOnTheScreen();
+  expect(getItem()?.comments).toEqual([]);
+});
+
+it('requeues a failed email', async () => {
+  const assignment = buildAssignment({ lastEmailStatus: 'failed', failedEmailJobId: 'job-1' });
+  renderDetail({ id: assignment.actionItemId, assignments: [assignment] });
+
+  pressButton(/^Email not delivered – resend/);
+
+  expect(await screen.findByText('Sending email…')).toBeOnTheScreen();
+});
+
+it('replaces the reminder button with the time of the next reminder', async () => {
+  renderDetail();
+
+  pressButton('Send reminder');
+
+  expect(await screen.findByText(/^You can send another reminder/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send reminder' })).toBeNull();
+});
+
+it('restores a deleted item with Undo', async () => {
+  const { getItem } = renderDetail();
+  pressButton('Delete');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
+  await screen.findByText('Action item deleted.');
+  expect(getItem()).toBeUndefined();
+
+  pressButton('Undo');
+
+  await waitFor(() => expect(getItem()?.deletedAt).toBeNull());
+});
