@@ -53,16 +53,17 @@ export function queryDatabaseServer(
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
-  const sql = 'SELECT 1 FROM pg_database WHERE datname = $1';
-  if ((await queryDatabaseServer(databaseUrl, sql, [name])).length === 0) {
-    await queryDatabaseServer(databaseUrl, `CREATE DATABASE ${escapeIdentifier(name)}`).catch(
-      (error: Error) => {
-        throw new ScriptError(
-          `Cannot create the database ${name} (${error.message}). Set DATABASE_URL to a role that has CREATEDB.`,
-        );
-      },
+  const existsSql = 'SELECT 1 FROM pg_database WHERE datname = $1';
+  if ((await queryDatabaseServer(databaseUrl, existsSql, [name])).length > 0) return;
+
+  // A server that was set up without a locale defaults to SQL_ASCII.
+  const createSql = `CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`;
+  await queryDatabaseServer(databaseUrl, createSql).catch((error: Error) => {
+    throw new ScriptError(
+      `Cannot create the database ${name} (${error.message}). ` +
+        'Set DATABASE_URL to an address whose role has CREATEDB.',
     );
-  }
+  });
 }
 
 /** Creates a uniquely named database on the server of `databaseUrl` and returns its URL. */

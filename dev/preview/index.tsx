@@ -11,6 +11,7 @@ import { DatePicker } from './standIns/DatePicker';
 import { createPdf, sharePdf } from './standIns/pdfSharing';
 import { shareLink } from './standIns/linkSharing';
 import { tokenStorage } from './standIns/tokenStorage';
+import './textInput.css';
 
 const deviceServices: DeviceServices = { tokenStorage, DatePicker, createPdf, sharePdf, shareLink };
 
