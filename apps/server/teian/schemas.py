@@ -2,6 +2,7 @@
 
 import re
 from datetime import date
+from functools import lru_cache
 from typing import Annotated, TypeAlias, TypeVar
 
 from email_validator import validate_email
@@ -41,6 +42,8 @@ def normalize_single_line_text(value: object) -> object:
     return " ".join(text.split()) if isinstance(text, str) else text
 
 
+# Validation takes longer than a database query, and a team assigns the same few addresses.
+@lru_cache(maxsize=1024)
 def normalize_email_address(address: str) -> str:
     return validate_email(address, check_deliverability=False).normalized.lower()
 
