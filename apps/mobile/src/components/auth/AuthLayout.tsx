@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Logo } from '@/components/common/Logo';
@@ -8,6 +8,8 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/theme/layout';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 interface AuthLayoutProps {
   /** Leads to the other of Sign in and Sign up. */
   alternative: { question: string; label: string; onPress: () => void };
@@ -15,11 +17,12 @@ interface AuthLayoutProps {
 }
 
 export function AuthLayout({ alternative, children }: AuthLayoutProps): ReactElement {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Screen>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <Logo size={72} />
+          <Logo size={isShortScreen ? 48 : 72} />
           <Text role="heading" variant="title" style={styles.name}>
             Teian
           </Text>

@@ -31,18 +31,16 @@ export function VerifyEmailCard(): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon="mail-unread-outline" tone="warning" />
-        <View style={styles.texts}>
-          <Text role="heading" variant="subheading">
-            Verify your email
-          </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {isCodeSent
-              ? `We sent a code to ${user.email}.`
-              : `Confirm that ${user.email} is yours to see the action items assigned to you.`}
-          </Text>
-        </View>
+        <IconTile icon="mail-unread-outline" tone="warning" size={36} />
+        <Text role="heading" variant="subheading" style={styles.title}>
+          Verify your email
+        </Text>
       </View>
+      <Text variant="bodySmall" color="textSecondary">
+        {isCodeSent
+          ? `We sent a code to ${user.email}.`
+          : 'Confirm your address with an emailed code to see the action items assigned to you.'}
+      </Text>
       {isCodeSent ? (
         <CodeForm submitLabel="Verify" submitCode={submitCode} requestCode={requestCode} />
       ) : (
@@ -59,6 +57,6 @@ export function VerifyEmailCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 });

@@ -36,7 +36,7 @@ export const CURRENT_PASSWORD_FIELD = {
 export const NEW_PASSWORD_FIELD = {
   label: 'New password',
   icon: 'lock-closed-outline',
-  hint: `At least ${password.minLength} characters. A few unrelated words work well.`,
+  hint: `At least ${password.minLength} characters. Try three random words.`,
   isPassword: true,
   autoComplete: 'new-password',
   passwordRules: `minlength: ${password.minLength}; maxlength: ${password.maxLength};`,

@@ -15,7 +15,7 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card style={styles.card}>
-      <Avatar name={user.displayName} color={user.defaultColor} size={56} />
+      <Avatar name={user.displayName} color={user.defaultColor} size={48} />
       <View style={styles.texts}>
         <Text variant="subheading">{user.displayName}</Text>
         <Text variant="caption" color="textSecondary">

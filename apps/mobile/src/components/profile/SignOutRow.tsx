@@ -12,7 +12,7 @@ function describeSignOut(pendingCount: number, unsavedChangeCount: number): stri
   if (lostCount === 0) {
     return 'Your work is saved in your account. It will be removed from this phone until you sign in again.';
   }
-  const warning = `You’ll lose ${formatCount(lostCount, 'change')} that only this phone has.`;
+  const warning = `${formatCount(lostCount, 'unsent change')} will be lost.`;
   return pendingCount > 0
     ? `${warning} To keep your work, stay signed in until you’re back online.`
     : `${warning} You can copy the text from Unsaved changes first.`;

@@ -51,7 +51,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           <ListRow
             icon="archive-outline"
             title="Recently deleted"
-            subtitle="Restore anything for 30 days"
+            subtitle="Reports and action items, kept for 30 days"
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
         </Card>

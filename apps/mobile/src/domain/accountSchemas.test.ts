@@ -1,0 +1,46 @@
+import { codeFormSchema, newPasswordFormSchema, signUpFormSchema } from './accountSchemas';
+
+const getPasswordError = (password: string) =>
+  newPasswordFormSchema.safeParse({ password }).error?.issues[0]?.message;
+
+describe('newPasswordFormSchema', () => {
+  it.each(['x'.repeat(72), '检'.repeat(24), 'e\u0301'.repeat(36), 'tk4-wopz'])(
+    'accepts %s',
+    (password) => expect(getPasswordError(password)).toBeUndefined(),
+  );
+
+  it.each(['x'.repeat(73), '检'.repeat(25)])('refuses %s, which exceeds 72 bytes', (password) =>
+    expect(getPasswordError(password)).toMatch(/too long/),
+  );
+
+  it.each(['tk4-wop', '🔧'.repeat(7)])('refuses %s, which has 7 code points', (password) =>
+    expect(getPasswordError(password)).toBe('Use at least 8 characters.'),
+  );
+});
+
+describe('signUpFormSchema', () => {
+  it('normalizes the name and the email but not the password', () => {
+    const values = {
+      displayName: ' Maya ',
+      email: ' Maya@Example.com\u200B',
+      password: ' two words ',
+    };
+
+    expect(signUpFormSchema.parse(values)).toEqual({
+      displayName: 'Maya',
+      email: 'maya@example.com',
+      password: ' two words ',
+    });
+  });
+});
+
+describe('codeFormSchema', () => {
+  it.each(['0123 4567', '0123-4567\r\n', '０１２３４５６７', 'Code: 01234567'])(
+    'extracts the digits of %j',
+    (code) => expect(codeFormSchema.parse({ code })).toEqual({ code: '01234567' }),
+  );
+
+  it.each(['0123456', '012345678'])('refuses %s', (code) =>
+    expect(codeFormSchema.safeParse({ code }).success).toBe(false),
+  );
+});
