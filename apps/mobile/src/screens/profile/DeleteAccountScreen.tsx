@@ -33,7 +33,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ScreenScrollView>
         <FormCard
           title="This can’t be undone"
-          description="Export any report you want to keep as a PDF first. Deleting your account erases, straight away:"
+          description="Export any report you want to keep first. All of this is erased straight away:"
         >
           <DeletionSummary />
           {/* The return key only closes the keyboard: deletion takes a deliberate press. */}
