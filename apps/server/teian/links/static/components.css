@@ -1,63 +1,186 @@
-.card { padding: 16px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
-.badge { display: inline-flex; align-items: center; gap: 4px; padding: 3px 10px; border-radius: 999px; background: var(--muted); color: var(--text-secondary); font-size: 0.8125rem; }
-.banner { display: flex; gap: 10px; padding: 12px 16px; border-radius: 10px; background: var(--muted); }
-.banner .icon { margin-top: 0.08em; }
-.banner strong { display: block; }
-.success { background: var(--success-tint); color: var(--success); }
-.warning { background: var(--warning-tint); color: var(--warning); }
-
-.button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 48px; padding: 8px 16px; border: 0; border-radius: 10px; background: var(--primary); color: var(--on-primary); font: inherit; font-weight: 600; cursor: pointer; }
-.button.tinted { background: var(--primary-tint); color: var(--primary); }
-.text-link { display: inline-flex; align-items: center; min-height: 44px; padding-inline: 4px; font-weight: 600; text-decoration: none; }
-.button:active, .text-link:active, .participant-option:active { opacity: 0.7; }
-
-label { font-size: 0.875rem; font-weight: 600; }
-/* iOS zooms in on a focused field whose text is smaller than 16px. */
-textarea, select { width: 100%; min-height: 48px; padding: 12px; border: 1px solid var(--border); border-radius: 10px; background: var(--background); color: inherit; font: inherit; font-size: 1rem; }
-textarea { resize: vertical; scroll-margin-top: 7rem; }
-select {
-  padding-right: 40px;
-  appearance: none;
-  background:
-    linear-gradient(45deg, transparent 50%, currentColor 50%) right 22px center / 6px 6px no-repeat,
-    linear-gradient(135deg, currentColor 50%, transparent 50%) right 16px center / 6px 6px no-repeat,
-    var(--background);
+.card {
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface);
 }
-textarea:focus-visible, select:focus-visible { outline-offset: -1px; }
-textarea[aria-invalid='true'] { border-color: var(--danger); outline-color: var(--danger); }
-.field-error { color: var(--danger); font-size: 0.875rem; }
-.field-success { display: flex; gap: 6px; color: var(--success); font-size: 0.875rem; }
+.badge {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  padding: 3px 10px;
+  border-radius: 999px;
+  background: var(--muted);
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+}
+.banner {
+  display: flex;
+  gap: 10px;
+  padding: 12px 16px;
+  border-radius: 10px;
+  background: var(--muted);
+}
+.banner .icon {
+  margin-top: 0.08em;
+}
+.banner strong {
+  display: block;
+}
+.success {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
 
-.steps { display: grid; grid-template-columns: repeat(4, 1fr); gap: 4px; color: var(--text-secondary); font-size: 0.75rem; }
-.steps li::before { content: ''; display: block; height: 5px; margin-bottom: 4px; border-radius: 3px; background: var(--muted); }
-.steps .reached::before { background: var(--status); }
-.steps [aria-current] { color: var(--text); font-weight: 600; }
-.steps.todo { --status: #6b7280; }
-.steps.in_progress { --status: #3b82f6; }
-.steps.in_review { --status: #f59e0b; }
-.steps.done { --status: #10b981; }
+.steps {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+}
+.steps li {
+  flex: 1;
+  white-space: nowrap;
+}
+.steps li::before {
+  content: '';
+  display: block;
+  height: 5px;
+  margin-bottom: 4px;
+  border-radius: 3px;
+  background: var(--muted);
+}
+.steps .reached::before {
+  background: var(--status);
+}
+.steps [aria-current] {
+  color: var(--text);
+  font-weight: 600;
+}
+.steps.todo {
+  --status: #6b7280;
+}
+.steps.in_progress {
+  --status: #3b82f6;
+}
+.steps.in_review {
+  --status: #f59e0b;
+}
+.steps.done {
+  --status: #10b981;
+}
 
 /* Each page defines --participant and --on-participant in one class per participant. */
-.avatar { display: grid; flex: none; place-items: center; width: 2rem; height: 2rem; border-radius: 50%; background: var(--participant); color: var(--on-participant); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
-.idea, .participant-option { display: flex; align-items: center; gap: 10px; padding: 10px 12px; border: 1px solid color-mix(in srgb, var(--participant) 30%, var(--surface)); border-radius: 12px; background: color-mix(in srgb, var(--participant) 8%, var(--surface)); }
-.participant-options { display: grid; grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr)); gap: 8px; }
-.participant-option { height: 100%; min-height: 56px; color: inherit; font-weight: 600; text-decoration: none; }
-.contribution-bar { display: flex; gap: 2px; }
-.contribution-bar span { flex: var(--idea-count); height: 6px; border-radius: 3px; background: var(--participant); }
-.legend { gap: 4px 16px; font-size: 0.875rem; }
-.legend li::before { content: ''; display: inline-block; width: 0.75em; height: 0.75em; margin-inline-end: 6px; border-radius: 50%; background: var(--participant); }
+.avatar {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2rem;
+  height: 2rem;
+  border-radius: 50%;
+  background: var(--participant);
+  color: var(--on-participant);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.idea,
+.participant-option {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 10px 12px;
+  border: 1px solid color-mix(in srgb, var(--participant) 30%, var(--surface));
+  border-radius: 12px;
+  background: color-mix(in srgb, var(--participant) 8%, var(--surface));
+}
+.participant-options {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
+  gap: 8px;
+}
+.participant-option {
+  height: 100%;
+  min-height: 56px;
+  color: inherit;
+  font-weight: 600;
+  text-decoration: none;
+}
+.contribution-bar {
+  display: flex;
+  gap: 2px;
+}
+.contribution-bar span {
+  flex: var(--idea-count);
+  height: 6px;
+  border-radius: 3px;
+  background: var(--participant);
+}
+.legend {
+  gap: 4px 16px;
+  font-size: 0.875rem;
+}
+.legend li::before {
+  content: '';
+  display: inline-block;
+  width: 0.75em;
+  height: 0.75em;
+  margin-inline-end: 6px;
+  border-radius: 50%;
+  background: var(--participant);
+}
 
-.notice { justify-items: center; padding: 48px 16px 16px; text-align: center; }
-.notice > .icon { box-sizing: content-box; width: 44px; height: 44px; margin-bottom: 8px; padding: 28px; border-radius: 50%; background: var(--primary-tint); color: var(--primary); stroke-width: 1.6; }
+.notice {
+  justify-items: center;
+  padding: 48px 16px 16px;
+  text-align: center;
+}
+.notice > .icon {
+  box-sizing: content-box;
+  width: 44px;
+  height: 44px;
+  margin-bottom: 8px;
+  padding: 28px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
+  stroke-width: 1.6;
+}
 
-@page { margin: 16mm; }
+@page {
+  margin: 16mm;
+}
 
 @media print {
   /* Browsers drop background colors by default, and here they identify the participants. */
-  body { background: none; font-size: 10.5pt; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
-  header > div, main { max-width: none; padding-inline: 0; }
-  footer { display: none; }
-  .card { padding: 0; border: 0; }
-  .idea { padding-block: 6px; break-inside: avoid; }
-  .section-title { break-after: avoid; }
+  body {
+    background: none;
+    font-size: 10.5pt;
+    print-color-adjust: exact;
+    -webkit-print-color-adjust: exact;
+  }
+  header > div,
+  main {
+    max-width: none;
+    padding-inline: 0;
+  }
+  footer {
+    display: none;
+  }
+  .card {
+    padding: 0;
+    border: 0;
+  }
+  .idea {
+    padding-block: 6px;
+    break-inside: avoid;
+  }
+  .section-title {
+    break-after: avoid;
+  }
 }

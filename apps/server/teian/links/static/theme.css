@@ -51,25 +51,107 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
-body { background: var(--background); color: var(--text); font: 0.9375rem/1.47 Poppins, system-ui, sans-serif; overflow-wrap: anywhere; }
-header { background: var(--surface); border-bottom: 1px solid var(--border); }
-header > div, main, footer { max-width: 40rem; margin: 0 auto; padding: 16px; }
-header > div { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 10px; padding-block: 12px; }
-header strong { flex: 1 0 auto; font-size: 1.125rem; }
-footer { padding-bottom: 32px; text-align: center; }
-h1 { font-size: 1.25rem; line-height: 1.4; }
-h2 { font-size: 1rem; }
-ol, ul { padding: 0; list-style: none; }
-a { color: var(--primary); }
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  background: var(--background);
+  color: var(--text);
+  font:
+    0.9375rem/1.47 Poppins,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+header {
+  background: var(--surface);
+  border-bottom: 1px solid var(--border);
+}
+header > div,
+main,
+footer {
+  max-width: 40rem;
+  margin: 0 auto;
+  padding: 16px;
+}
+header > div {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 10px;
+  padding-block: 12px;
+}
+header strong {
+  flex: 1 0 auto;
+  font-size: 1.125rem;
+}
+footer {
+  padding-bottom: 32px;
+  text-align: center;
+}
+h1 {
+  font-size: 1.25rem;
+  line-height: 1.4;
+}
+h2 {
+  font-size: 1rem;
+}
+ol,
+ul {
+  padding: 0;
+  list-style: none;
+}
+a {
+  color: var(--primary);
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
-.stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
-.stack.tight { gap: 8px; }
-.row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
-.grow { flex: 1; min-width: 0; }
-.secondary { color: var(--text-secondary); }
-.caption { color: var(--text-secondary); font-size: 0.75rem; }
-.multiline { white-space: pre-wrap; }
-.section-title { margin-top: 8px; color: var(--text-secondary); font-size: 0.8125rem; letter-spacing: 0.02em; text-transform: uppercase; }
-.icon { flex: none; width: 1.3em; height: 1.3em; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
+}
+.stack.tight {
+  gap: 8px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.grow {
+  flex: 1 1 4rem;
+  min-width: 0;
+}
+.secondary {
+  color: var(--text-secondary);
+}
+.caption {
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+}
+.multiline {
+  white-space: pre-wrap;
+}
+.section-title {
+  margin-top: 8px;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  letter-spacing: 0.02em;
+  text-transform: uppercase;
+}
+.icon {
+  flex: none;
+  width: 1.3em;
+  height: 1.3em;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}

@@ -7,6 +7,7 @@
   <link rel="icon" href="{{ static_path }}/logo.svg">
   <link rel="stylesheet" href="{{ static_path }}/theme.css">
   <link rel="stylesheet" href="{{ static_path }}/components.css">
+  <link rel="stylesheet" href="{{ static_path }}/forms.css">
   {% if participants is defined %}
   <style nonce="{{ style_nonce }}">
     {% for participant in participants %}
