@@ -7,6 +7,7 @@ import type { ActionItemStatus } from '@/types/api';
 
 import { createActionItem, createUniqueEmail, getActionItem } from '../../dev/api/actionItems';
 import { getData, type ApiClient } from '../../dev/api/client';
+import { createReport } from '../../dev/api/reports';
 import { queryDatabase } from '../../dev/database';
 import { expect, test } from '../support/fixtures';
 import { createSignedInDevice } from './FaultyDevice';
@@ -161,3 +162,24 @@ for (const [description, skewMs] of [
     expect((await getActionItem(account.api, id)).title).toBe('Second');
   });
 }
+
+test('a replayed idea that another device has deleted does not come back', async ({
+  backend,
+  account,
+}) => {
+  const report = await createReport(account.api, { participants: { Ana: 'Red' } });
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  const otherDevice = await createSignedInDevice(backend.apiUrl, account);
+  const target = { reportId: report.id, ideaId: randomUUID() };
+  const fields = { participantId: report.participants[0]!.id, text: 'Mirror', sectionLabel: null };
+  device.faults = ['loseResponse', 'dropRequest'];
+  await device.enqueueMutations({ type: 'idea/create', ...target, ...fields });
+  await otherDevice.enqueueMutations({ type: 'idea/delete', ...target });
+  // After a server error the worker pulls while the idea is still queued.
+  device.faults = ['serverError'];
+  await device.worker.synchronize();
+
+  await device.worker.synchronize();
+
+  expect(device.state.data.view.reports).toMatchObject([{ ideas: [] }]);
+});

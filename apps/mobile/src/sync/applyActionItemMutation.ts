@@ -65,7 +65,15 @@ function addComment(item: ActionItem, id: string, text: string, createdAt: strin
 function changeStatus(item: ActionItem, mutation: MutationOfType<'actionItem/move'>): ActionItem {
   const { id, toStatus: to, comment, updatedAt: at } = mutation;
   if (item.status === to) return item;
-  const statusChange = { id, actionItemId: item.id, from: item.status, to, byId: item.ownerId, at };
+  const statusChange = {
+    // The comment of a send back takes the mutation's own id.
+    id: `${id}/statusChange`,
+    actionItemId: item.id,
+    from: item.status,
+    to,
+    byId: item.ownerId,
+    at,
+  };
   const movedItem: ActionItem = {
     ...(comment ? addComment(item, id, comment, at) : item),
     status: to,

@@ -7,7 +7,6 @@ import type { Cursors, UserData } from './userData';
 
 export interface Changes<Entity> {
   entities: Entity[];
-  revision: number;
   /** True if `entities` is the whole list, so that any other entity has been purged. */
   isComplete: boolean;
 }
@@ -19,6 +18,7 @@ export interface Pull {
   reports: Changes<Report>;
   actionItems: Changes<ActionItem>;
   account: AccountData | null;
+  cursors: Cursors;
 }
 
 function mergeChanges<Entity extends Identified>(
@@ -30,19 +30,13 @@ function mergeChanges<Entity extends Identified>(
   return [...indexById(isComplete ? entities : [...current, ...entities]).values()];
 }
 
-export function mergePull(
-  snapshot: UserData,
-  pull: Pull,
-): { snapshot: UserData; cursors: Cursors } {
+export function mergePull(snapshot: UserData, pull: Pull): UserData {
   const reportChanges = { ...pull.reports, entities: pull.reports.entities.map(sortIdeas) };
   const actionItems = mergeChanges(snapshot.actionItems, pull.actionItems);
   return {
-    snapshot: {
-      ...snapshot,
-      ...pull.account,
-      reports: mergeChanges(snapshot.reports, reportChanges),
-      actionItems: actionItems === snapshot.actionItems ? actionItems : sortByPosition(actionItems),
-    },
-    cursors: { reports: pull.reports.revision, actionItems: pull.actionItems.revision },
+    ...snapshot,
+    ...pull.account,
+    reports: mergeChanges(snapshot.reports, reportChanges),
+    actionItems: actionItems === snapshot.actionItems ? actionItems : sortByPosition(actionItems),
   };
 }

@@ -18,8 +18,8 @@ type Page<Entity> = Omit<ReportPage, 'items'> & { items: Entity[] };
 
 async function fetchChanges<Entity>(
   fetchPage: (query: PullQuery) => Promise<Page<Entity>>,
-  sinceRevision = 0,
-): Promise<Changes<Entity>> {
+  sinceRevision: number,
+): Promise<Changes<Entity> & { revision: number }> {
   try {
     let page = await fetchPage({ sinceRevision });
     let entities = page.items;
@@ -29,7 +29,8 @@ async function fetchChanges<Entity>(
     }
     return { entities, revision: page.revision, isComplete: sinceRevision === 0 };
   } catch (error) {
-    if (hasErrorCode(error, 'cursor_expired') && sinceRevision > 0) return fetchChanges(fetchPage);
+    if (hasErrorCode(error, 'cursor_expired') && sinceRevision > 0)
+      return fetchChanges(fetchPage, 0);
     throw error;
   }
 }
@@ -47,12 +48,19 @@ async function fetchAccountData(client: HttpClient): Promise<AccountData> {
 /** Fetches what changed on the server and stores all of it at once, or none of it. */
 export async function pullChanges(session: UserSession, scope: PullScope): Promise<void> {
   const { client } = session;
-  const { cursors } = session.getState().data;
+  const { data } = session.getState();
+  const cursors = data.cursors ?? { reports: 0, actionItems: 0 };
   const [reports, actionItems, account] = await Promise.all([
-    fetchChanges((query) => listReports(client, query), cursors?.reports),
-    fetchChanges((query) => listActionItems(client, query), cursors?.actionItems),
+    fetchChanges((query) => listReports(client, query), cursors.reports),
+    fetchChanges((query) => listActionItems(client, query), cursors.actionItems),
     scope === 'all' ? fetchAccountData(client) : null,
   ]);
-  session.dispatch(storePull({ reports, actionItems, account }));
+  // A queued write may already be committed. Its acknowledgement will apply it on top of this newer
+  // data, so the cursors stay behind and the pull after it corrects the result.
+  const nextCursors =
+    data.mutations.length > 0
+      ? cursors
+      : { reports: reports.revision, actionItems: actionItems.revision };
+  session.dispatch(storePull({ reports, actionItems, account, cursors: nextCursors }));
   await session.saveCache();
 }

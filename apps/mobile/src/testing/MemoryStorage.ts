@@ -3,9 +3,13 @@ import type { KeyValueStorage } from '@/sync/storage/keyValueStorage';
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
-/** The storage of one device. Like AsyncStorage on Android, it cannot read a value above 2 MB. */
+/**
+ * The storage of one device. Like AsyncStorage on Android, it cannot read a value above 2 MB, and
+ * simultaneous `multiGet` calls fail together.
+ */
 export class MemoryStorage implements KeyValueStorage {
   readonly values: Map<string, string>;
+  private readonly activeReads = new Set<readonly string[]>();
 
   constructor(entries: Iterable<[string, string]> = []) {
     this.values = new Map(entries);
@@ -20,7 +24,13 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
-    return keys.map((key) => [key, this.readValue(key)]);
+    this.activeReads.add(keys);
+    await Promise.resolve();
+    const mergedKeys = [...this.activeReads].flat();
+    await Promise.resolve();
+    this.activeReads.delete(keys);
+    const values = new Map(mergedKeys.map((key) => [key, this.readValue(key)]));
+    return keys.map((key) => [key, values.get(key) ?? null]);
   }
 
   setItem(key: string, value: string): Promise<void> {

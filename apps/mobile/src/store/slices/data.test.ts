@@ -67,9 +67,10 @@ it('keeps the identity of unchanged ideas when a pull inserts one before them', 
 
   store.dispatch(
     storePull({
-      reports: { entities: [pulledReport], revision: 2, isComplete: false },
-      actionItems: { entities: [], revision: 2, isComplete: false },
+      reports: { entities: [pulledReport], isComplete: false },
+      actionItems: { entities: [], isComplete: false },
       account: null,
+      cursors: { reports: 2, actionItems: 2 },
     }),
   );
 

@@ -53,9 +53,9 @@ export function reduceData(state = initialState, action: UnknownAction): DataSta
     return rebaseState(state, mergeServerResult(state.snapshot, action.payload), state.mutations);
   }
   if (storePull.match(action)) {
-    const { snapshot, cursors } = mergePull(state.snapshot, action.payload);
-    const rebasedState = rebaseState(state, snapshot, state.mutations);
-    return { ...rebasedState, cursors: shareStructure(state.cursors, cursors) };
+    const snapshot = mergePull(state.snapshot, action.payload);
+    const cursors = shareStructure(state.cursors, action.payload.cursors);
+    return { ...rebaseState(state, snapshot, state.mutations), cursors };
   }
   if (startSession.match(action)) {
     const { user, cache, mutations } = action.payload;

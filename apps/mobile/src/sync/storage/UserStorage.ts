@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../createTaskQueue';
 import { FORMAT_VERSION, type KeyValueStorage } from './keyValueStorage';
 
 // AsyncStorage.multiGet takes quadratic time in its number of keys.
@@ -10,6 +11,8 @@ export type Collection =
 export class UserStorage {
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
+  // AsyncStorage merges simultaneous reads, so one unreadable value would fail every collection.
+  private readonly runReadTask = createTaskQueue();
   private isCleared = false;
 
   constructor(storage: KeyValueStorage, userId: string) {
@@ -28,9 +31,9 @@ export class UserStorage {
     const values = new Map<string, Value>();
     for (let index = 0; index < collectionKeys.length; index += READ_BATCH_SIZE) {
       const batch = collectionKeys.slice(index, index + READ_BATCH_SIZE);
-      for (const [key, json] of await this.storage.multiGet(batch)) {
-        if (json === null) throw new Error(`A listed key of collection=${collection} has no value`);
-        values.set(key.slice(collectionPrefix.length), JSON.parse(json));
+      for (const [key, json] of await this.runReadTask(() => this.storage.multiGet(batch))) {
+        // iOS deletes a large value's file before its key, so a crash can leave the key alone.
+        if (json !== null) values.set(key.slice(collectionPrefix.length), JSON.parse(json));
       }
     }
     return values;

@@ -2,7 +2,7 @@ import { selectActionItems, selectReports } from '@/store/selectors/entities';
 import { updatePreferences } from '@/store/slices/preferences';
 import { signOut } from '@/store/thunks/session';
 import { enqueueMutation, saveDraft } from '@/store/thunks/sync';
-import { buildActionItem, buildIdea, buildReport } from '@/testing/factories';
+import { buildActionItem, buildComment, buildIdea, buildReport } from '@/testing/factories';
 import { rejectWithNetworkError } from '@/testing/httpResponses';
 import { createSyncedDevice, type StubApi } from '@/testing/StubApi';
 import type { TestDevice } from '@/testing/TestDevice';
@@ -67,6 +67,17 @@ it('resolves false and shows nothing but a toast if a mutation cannot be stored'
   expect(device.state.toast.current?.message).toMatch(/^Couldn’t save on this phone/);
 });
 
+it('still loads the queue when a cached value is too large to read', async () => {
+  const comments = Array.from({ length: 2_100 }, () => buildComment({ text: 'a'.repeat(1_000) }));
+  const { api, device } = await createSyncedDevice({ actionItems: [{ ...item, comments }] });
+  api.handler = rejectWithNetworkError;
+  await device.enqueueMutations(buildRename('Renamed'));
+
+  await device.launch();
+
+  expect(device.state.data.mutations).toMatchObject([buildRename('Renamed')]);
+});
+
 it('pulls everything again after a failed cache read', async () => {
   const { api, device } = await createSyncedDevice({ actionItems: [item] });
   failNextRead(device, 'actionItems');
@@ -102,6 +113,16 @@ it('leaves storage untouched if the queue cannot be read, so the next launch has
   await device.launch();
 
   expect(selectActionItems(device.state)).toMatchObject([{ title: 'Renamed' }]);
+});
+
+it('opens although a draft is unreadable', async () => {
+  const { device } = await createSyncedDevice({ actionItems: [item] });
+  device.store.dispatch(saveDraft('idea:1', 'Half a thou'));
+  failNextRead(device, 'drafts');
+
+  await device.launch();
+
+  expect(selectActionItems(device.state)).toEqual([item]);
 });
 
 it('keeps a draft across a restart until it is emptied', async () => {

@@ -15,23 +15,26 @@ export interface StoredState {
   drafts: Record<string, string>;
 }
 
-/** Rejects if the queue cannot be read, because sending a part of it would reorder the writes. */
+/**
+ * Rejects if the queue cannot be read, because later writes would overtake it. Any other unreadable
+ * collection is left in storage for the next launch.
+ */
 export async function readStoredState(storage: UserStorage): Promise<StoredState> {
   const keys = await storage.listKeys();
   const [cache, mutations, unsavedChanges, drafts] = await Promise.all([
     readCache(storage, keys),
     storage.readValues<Mutation>('mutations', keys),
-    storage.readValues<UnsavedChange>('unsavedChanges', keys),
-    storage.readValues<string>('drafts', keys),
+    storage.readValues<UnsavedChange>('unsavedChanges', keys).catch(() => null),
+    storage.readValues<string>('drafts', keys).catch(() => null),
   ]);
   return {
     cache,
     mutations: [...mutations.values()].sort((a, b) => a.sequenceNumber - b.sequenceNumber),
-    unsavedChanges: [...unsavedChanges.values()].sort(
+    unsavedChanges: [...(unsavedChanges?.values() ?? [])].sort(
       (a, b) =>
         Date.parse(a.editedAt) - Date.parse(b.editedAt) || a.sequenceNumber - b.sequenceNumber,
     ),
-    drafts: Object.fromEntries(drafts),
+    drafts: Object.fromEntries(drafts ?? []),
   };
 }
 
