@@ -28,7 +28,7 @@ it('prints on A4 with the margins that iOS needs as an option', async () => {
     html: '<p>Idea</p>',
     width: 595,
     height: 842,
-    margins: { top: 40, right: 40, bottom: 40, left: 40 },
+    margins: { top: 36, right: 36, bottom: 36, left: 36 },
     textZoom: 100,
   });
 });

@@ -4,6 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
+import { PAGE_MARGIN_POINTS } from '@/domain/pdf/reportStyles';
+
 import { AndroidDatePicker } from './AndroidDatePicker';
 import type { DeviceServices } from './DeviceServices';
 import { IosDatePicker } from './IosDatePicker';
@@ -11,8 +13,6 @@ import { IosDatePicker } from './IosDatePicker';
 const TOKEN_KEY = 'session-token';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
-// iOS takes its margins from here and ignores `@page`; Android does the opposite.
-const PAGE_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 export const nativeDeviceServices: DeviceServices = {
   tokenStorage: {
@@ -27,7 +27,13 @@ export const nativeDeviceServices: DeviceServices = {
     const { uri } = await printToFileAsync({
       html,
       ...A4_SIZE_POINTS,
-      margins: PAGE_MARGINS_POINTS,
+      // iOS takes its margins from here and ignores `@page`; Android does the opposite.
+      margins: {
+        top: PAGE_MARGIN_POINTS,
+        right: PAGE_MARGIN_POINTS,
+        bottom: PAGE_MARGIN_POINTS,
+        left: PAGE_MARGIN_POINTS,
+      },
       // Android would otherwise scale the document by the phone's font size.
       textZoom: 100,
     });

@@ -13,7 +13,8 @@ interface DueBadgeProps {
 export function DueBadge({ dueDate, isDone }: DueBadgeProps): ReactElement {
   const { text, urgency } = getDueLabel(dueDate);
   const dateLabel = `Due ${formatCalendarDate(dueDate)}`;
-  const openLabel = urgency === 'overdue' ? `${dateLabel} · ${text}` : `Due ${text}`;
+  const day = text === 'Today' || text === 'Tomorrow' ? text.toLowerCase() : text;
+  const openLabel = urgency === 'overdue' ? `${dateLabel} · ${text}` : `Due ${day}`;
   return (
     <Badge
       icon="calendar-clear-outline"

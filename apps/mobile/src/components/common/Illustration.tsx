@@ -13,7 +13,6 @@ const EMBLEM_ICONS = {
   search: 'search',
   people: 'people',
   trash: 'trash',
-  offline: 'cloud-offline',
   done: 'checkmark',
   error: 'alert',
 } as const satisfies Record<string, IconName>;

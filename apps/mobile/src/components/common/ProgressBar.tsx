@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
 import { radii } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
@@ -9,17 +8,10 @@ interface ProgressBarProps {
   value: number;
   max: number;
   label: string;
-  color?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({
-  value,
-  max,
-  label,
-  color = 'primary',
-  style,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ value, max, label, style }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percentage = max > 0 ? Math.min(value / max, 1) * 100 : 0;
   return (
@@ -32,7 +24,7 @@ export function ProgressBar({
       aria-valuenow={value}
       style={[styles.bar, { backgroundColor: colors.muted }, style]}
     >
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

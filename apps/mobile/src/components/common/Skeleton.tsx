@@ -12,14 +12,15 @@ import { useTheme } from '@/theme/useTheme';
 
 import { Card } from './Card';
 
+const CARD_COUNT = 4;
 const PULSE_DURATION_MS = 800;
 
 interface SkeletonProps {
   height: number;
-  width?: DimensionValue;
+  width: DimensionValue;
 }
 
-export function Skeleton({ height, width = '100%' }: SkeletonProps): ReactElement {
+function Skeleton({ height, width }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -33,10 +34,10 @@ export function Skeleton({ height, width = '100%' }: SkeletonProps): ReactElemen
   );
 }
 
-export function SkeletonList({ count = 4 }: { count?: number }): ReactElement {
+export function SkeletonList(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton height={16} width="65%" />
           <Skeleton height={12} width="90%" />

@@ -9,7 +9,6 @@ import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import { useIsTopToastHost } from '@/hooks/useIsTopToastHost';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { dismissToast, selectCurrentToast, type Toast } from '@/store/slices/toast';
-import { darkColors } from '@/theme/colors';
 import {
   CONTROL_HEIGHT,
   radii,
@@ -18,7 +17,7 @@ import {
   spacing,
   TAB_BAR_HEIGHT,
 } from '@/theme/layout';
-import { darkTheme, ThemeContext } from '@/theme/useTheme';
+import { darkTheme, lightTheme, ThemeContext, useTheme } from '@/theme/useTheme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -48,13 +47,14 @@ export function ToastHost({
   const toast = useAppSelector(selectCurrentToast);
   const isTopHost = useIsTopToastHost(isInModal);
   const insets = useSafeAreaInsets();
+  const { isDark } = useTheme();
   if (toast === null || !isTopHost) return null;
   const bottom = Math.max(clearance, insets.bottom + TAB_BAR_HEIGHT) + spacing.sm;
   const position = isInModal ? { top: insets.top + spacing.sm } : { bottom };
   return (
     <KeyboardStickyView enabled={!isInModal} style={[styles.host, position]}>
-      {/* Dark in both themes, so that it stands out from the cards under it. */}
-      <ThemeContext value={darkTheme}>
+      {/* The opposite theme makes it stand out from the cards under it. */}
+      <ThemeContext value={isDark ? lightTheme : darkTheme}>
         <ToastBar key={toast.id} toast={toast} />
       </ThemeContext>
     </KeyboardStickyView>
@@ -63,6 +63,7 @@ export function ToastHost({
 
 function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const { id, message, tone, action } = toast;
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({
@@ -78,7 +79,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   }, [dispatch, id, durationMs]);
 
   return (
-    <Animated.View style={[styles.toast, entranceStyle]}>
+    <Animated.View style={[styles.toast, { backgroundColor: colors.muted }, entranceStyle]}>
       <View accessible role="alert" style={styles.content}>
         <Icon {...TONE_ICONS[tone]} />
         <Text variant="bodySmall" maxFontSizeMultiplier={1.6} style={styles.message}>
@@ -120,10 +121,7 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
-    borderColor: darkColors.border,
     borderRadius: radii.card,
-    backgroundColor: darkColors.muted,
     boxShadow: shadows.floating,
   },
   content: {

@@ -24,7 +24,7 @@ export function ColorPicker({
   onChange,
   usedColors = [],
 }: ColorPickerProps): ReactElement {
-  const selectablePalette = getSelectablePalette(usedColors);
+  const selectablePalette = getSelectablePalette([...usedColors, value]);
   const isValueSelectable = selectablePalette.some(({ hex }) => isSameColor(hex, value));
   const palette = isValueSelectable ? selectablePalette : FULL_PALETTE;
   return (

@@ -1,7 +1,9 @@
+export const PAGE_MARGIN_POINTS = 36;
+
 // Ideas are rows of one or two cards, because WebKit splits grid and column items across pages.
 // Without print-color-adjust, iOS prints no background colors.
 export const REPORT_CSS = `
-  @page { margin: 36pt; }
+  @page { margin: ${PAGE_MARGIN_POINTS}pt; }
   * {
     box-sizing: border-box; margin: 0;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;

@@ -1,8 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AssignedItemList } from '@/components/action-items/AssignedItemList';
 import { VerifyEmailCard } from '@/components/auth/VerifyEmailCard';
 import { ErrorState } from '@/components/common/ErrorState';
+import { Illustration } from '@/components/common/Illustration';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
@@ -11,6 +13,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/selectors/entities';
 import { selectLoadStatus } from '@/store/selectors/sync';
+import { spacing } from '@/theme/layout';
 
 export function AssignedToMeScreen(): ReactElement {
   return (
@@ -33,6 +36,9 @@ function AssignedToMeContent(): ReactElement {
   if (!user?.emailVerifiedAt) {
     return (
       <ScreenScrollView>
+        <View style={styles.illustration}>
+          <Illustration name="inbox" />
+        </View>
         <VerifyEmailCard />
       </ScreenScrollView>
     );
@@ -49,3 +55,7 @@ function AssignedToMeContent(): ReactElement {
   }
   return <AssignedItemList email={user.email} />;
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', paddingVertical: spacing.md },
+});
