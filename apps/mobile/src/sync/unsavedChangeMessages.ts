@@ -55,7 +55,8 @@ export function buildRejectionMessage(first: UnsavedChange, others: UnsavedChang
   const hasText = [first, ...others].some((change) => change.text !== '');
   return [
     describeFailedAction(first),
-    getRejectionReason(first),
+    // The toast would be too long for a small phone, and "Unsaved changes" shows each reason.
+    !(hasText && others.length > 0) && getRejectionReason(first),
     others.length > 0 && `${formatCount(others.length, 'more change')} didn’t save either.`,
     hasText && 'Your text is in Profile › Unsaved changes.',
   ]
