@@ -15,10 +15,12 @@ import { useRefresh } from '@/hooks/useRefresh';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectReports } from '@/store/selectors/entities';
+import { selectHasDeletedEntities } from '@/store/selectors/reports';
 import { selectLoadStatus } from '@/store/selectors/sync';
 
 export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactElement {
   const reports = useAppSelector(selectReports);
+  const hasDeletedEntities = useAppSelector(selectHasDeletedEntities);
   const loadStatus = useAppSelector(selectLoadStatus);
   const { refresh } = useRefresh();
   const createReport = useCreateReport();
@@ -69,11 +71,11 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
       title="Reports"
       actions={
         <>
-          <IconButton
+          {(reports.length > 0 || hasDeletedEntities) && <IconButton
             icon="trash-outline"
             label="Recently deleted"
             onPress={() => navigation.navigate('RecentlyDeleted')}
-          />
+          />}
           {(reports.length > 0 || isSearching) && (
             <IconButton
               icon={isSearching ? 'close' : 'search-outline'}

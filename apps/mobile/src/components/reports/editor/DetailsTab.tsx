@@ -22,7 +22,7 @@ export function DetailsTab({ report }: { report: Report }): ReactElement {
         <ListRow
           icon="document-text-outline"
           title="View and export"
-          subtitle="See the report as it stands, or make a PDF"
+          subtitle="Read it, or share it as a PDF"
           onPress={() => navigation.navigate('ReportView', { reportId: report.id }, { pop: true })}
         />
         <Divider />

@@ -8,6 +8,7 @@ import { DragList } from '@/components/drag/DragList';
 import { DragProvider } from '@/components/drag/DragProvider';
 import { getBeforeIdForStep } from '@/components/drag/reorderStep';
 import { getIdeaAuthor } from '@/domain/ideaGroups';
+import { useFollowListEnd } from '@/hooks/useFollowListEnd';
 import { useIdeaActions } from '@/hooks/useIdeaActions';
 import { radii, SCREEN_PADDING, spacing } from '@/theme/layout';
 import type { Idea, Report } from '@/types/api';
@@ -26,6 +27,7 @@ export function IdeasTab({ report, listRef, onAddPeople }: IdeasTabProps): React
   const { getIdeas, updateIdea } = useIdeaActions(report.id);
   const [editedIdeaId, setEditedIdeaId] = useState<string>();
   const editedIdea = ideas.find(({ id }) => id === editedIdeaId);
+  const followListEnd = useFollowListEnd(listRef, ideas.length);
 
   const moveIdea = useCallback(
     (ideaId: string, direction: 'up' | 'down') => {
@@ -82,6 +84,7 @@ export function IdeasTab({ report, listRef, onAddPeople }: IdeasTabProps): React
               </Text>
             )
           }
+          onContentSizeChange={followListEnd}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
