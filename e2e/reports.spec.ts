@@ -96,7 +96,11 @@ test('offline ideas and half-typed text survive a restart', async ({
 test('a new idea scrolls into view in a long list', async ({ page, account, api }) => {
   const report = await createReport(api, {
     participants: { Ana: 'Red' },
-    ideas: Array.from({ length: 40 }, (_, index) => ['Ana', `Earlier idea ${index}`]),
+    // Taller rows come last, so the list's estimate of its own height is too low.
+    ideas: Array.from({ length: 80 }, (_, index) => [
+      'Ana',
+      'Earlier idea. '.repeat(1 + index / 4),
+    ]),
   });
   await signIn(page, account);
   await getReportCard(page, report.title).click();

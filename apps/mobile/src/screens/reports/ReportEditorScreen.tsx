@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -13,6 +12,7 @@ import { NoCriticismBanner } from '@/components/reports/editor/NoCriticismBanner
 import { PeopleTab } from '@/components/reports/editor/PeopleTab';
 import { TimerButton } from '@/components/reports/editor/TimerButton';
 import { MissingReport } from '@/components/reports/MissingReport';
+import { useListEndScroll } from '@/hooks/useListEndScroll';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectReportById } from '@/store/selectors/entities';
@@ -21,13 +21,8 @@ import type { Idea, Report } from '@/types/api';
 function ReportEditor({ report }: { report: Report }): ReactElement {
   const hasParticipants = report.participants.length > 0;
   const [tab, setTab] = useState<EditorTab>(hasParticipants ? 'ideas' : 'details');
-  const listRef = useRef<FlashListRef<Idea>>(null);
+  const { listProps, revealLastItem } = useListEndScroll<Idea>(report.ideas.length);
   const hasAddBar = tab === 'ideas' && hasParticipants;
-
-  function scrollToLastIdea(): void {
-    // The list receives the new idea with the next frame's render.
-    requestAnimationFrame(() => listRef.current?.scrollToEnd());
-  }
 
   function renderNextStep(label: string, nextTab: EditorTab): ReactElement {
     return (
@@ -38,7 +33,7 @@ function ReportEditor({ report }: { report: Report }): ReactElement {
   }
 
   function renderFooter(): ReactElement | null {
-    if (hasAddBar) return <IdeaAddBar report={report} onAdded={scrollToLastIdea} />;
+    if (hasAddBar) return <IdeaAddBar report={report} onAdded={() => void revealLastItem()} />;
     if (report.ideas.length > 0) return null;
     if (tab === 'details') return renderNextStep('Next: who’s here?', 'people');
     return hasParticipants ? renderNextStep('Next: collect ideas', 'ideas') : null;
@@ -63,7 +58,7 @@ function ReportEditor({ report }: { report: Report }): ReactElement {
       {tab === 'details' && <DetailsTab report={report} />}
       {tab === 'people' && <PeopleTab report={report} />}
       {tab === 'ideas' && (
-        <IdeasTab report={report} listRef={listRef} onAddPeople={() => setTab('people')} />
+        <IdeasTab report={report} listProps={listProps} onAddPeople={() => setTab('people')} />
       )}
     </Screen>
   );

@@ -71,11 +71,13 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
       title="Reports"
       actions={
         <>
-          {(reports.length > 0 || hasDeletedEntities) && <IconButton
-            icon="trash-outline"
-            label="Recently deleted"
-            onPress={() => navigation.navigate('RecentlyDeleted')}
-          />}
+          {(reports.length > 0 || hasDeletedEntities) && (
+            <IconButton
+              icon="trash-outline"
+              label="Recently deleted"
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          )}
           {(reports.length > 0 || isSearching) && (
             <IconButton
               icon={isSearching ? 'close' : 'search-outline'}

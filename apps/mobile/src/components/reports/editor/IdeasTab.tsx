@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type RefObject } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -8,8 +7,8 @@ import { DragList } from '@/components/drag/DragList';
 import { DragProvider } from '@/components/drag/DragProvider';
 import { getBeforeIdForStep } from '@/components/drag/reorderStep';
 import { getIdeaAuthor } from '@/domain/ideaGroups';
-import { useFollowListEnd } from '@/hooks/useFollowListEnd';
 import { useIdeaActions } from '@/hooks/useIdeaActions';
+import type { ListEndScroll } from '@/hooks/useListEndScroll';
 import { radii, SCREEN_PADDING, spacing } from '@/theme/layout';
 import type { Idea, Report } from '@/types/api';
 
@@ -18,16 +17,15 @@ import { IdeaSheet } from './IdeaSheet';
 
 interface IdeasTabProps {
   report: Report;
-  listRef: RefObject<FlashListRef<Idea> | null>;
+  listProps: ListEndScroll<Idea>['listProps'];
   onAddPeople: () => void;
 }
 
-export function IdeasTab({ report, listRef, onAddPeople }: IdeasTabProps): ReactElement {
+export function IdeasTab({ report, listProps, onAddPeople }: IdeasTabProps): ReactElement {
   const { ideas, participants, problem } = report;
   const { getIdeas, updateIdea } = useIdeaActions(report.id);
   const [editedIdeaId, setEditedIdeaId] = useState<string>();
   const editedIdea = ideas.find(({ id }) => id === editedIdeaId);
-  const followListEnd = useFollowListEnd(listRef, ideas.length);
 
   const moveIdea = useCallback(
     (ideaId: string, direction: 'up' | 'down') => {
@@ -71,7 +69,7 @@ export function IdeasTab({ report, listRef, onAddPeople }: IdeasTabProps): React
     <>
       <DragProvider onDrop={({ itemId, beforeId }) => updateIdea(itemId, { beforeId })}>
         <DragList
-          ref={listRef}
+          {...listProps}
           listId="ideas"
           data={ideas}
           renderRow={renderIdea}
@@ -79,12 +77,16 @@ export function IdeasTab({ report, listRef, onAddPeople }: IdeasTabProps): React
           rowRadius={radii.card}
           ListHeaderComponent={
             problem === '' ? null : (
-              <Text variant="bodySmall" color="textSecondary" style={styles.problem}>
+              <Text
+                variant="bodySmall"
+                color="textSecondary"
+                numberOfLines={4}
+                style={styles.problem}
+              >
                 {problem}
               </Text>
             )
           }
-          onContentSizeChange={followListEnd}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}

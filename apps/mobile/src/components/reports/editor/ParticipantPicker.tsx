@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getShortName } from '@/domain/ideaGroups';
@@ -24,6 +24,7 @@ export function ParticipantPicker({
   selectedId,
   onSelect,
 }: ParticipantPickerProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const window = useWindowDimensions();
   const availableWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
   const fittingCount = Math.floor(availableWidth / MIN_TILE_WIDTH);
@@ -35,8 +36,17 @@ export function ParticipantPicker({
   const visibleCount = columnCount > fittingCount ? fittingCount + 0.25 : fittingCount;
   const tileWidth = hasTiles ? Math.floor(availableWidth / visibleCount) : undefined;
 
+  function revealSelectedTile(): void {
+    const columnIndex = participants.findIndex(({ id }) => id === selectedId) % columnCount;
+    if (tileWidth && columnIndex >= fittingCount) {
+      scrollViewRef.current?.scrollTo({ x: (columnIndex - 1) * tileWidth, animated: false });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={revealSelectedTile}
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -59,7 +59,6 @@ export function ReportContents({
   onGroupingChange,
 }: ReportContentsProps): ReactElement {
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<Row>>(null);
   const ideaRows = useMemo(() => buildIdeaRows(report, grouping), [report, grouping]);
   const rows = [...ideaRows, ...buildActionItemRows(actionItems)];
 
@@ -96,7 +95,6 @@ export function ReportContents({
 
   return (
     <FlashList
-      ref={listRef}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
@@ -105,11 +103,7 @@ export function ReportContents({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ReportSummary
-            report={report}
-            actionItems={actionItems}
-            onShowActionItems={() => listRef.current?.scrollToIndex({ index: ideaRows.length })}
-          />
+          <ReportSummary report={report} actionItems={actionItems} />
           {ideaRows.length === 0 ? (
             <Notice
               tone="primary"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -43,14 +44,10 @@ function LegendEntry({ participant, ideaCount }: Contribution): ReactElement {
 interface ReportSummaryProps {
   report: Report;
   actionItems: readonly ActionItem[];
-  onShowActionItems: () => void;
 }
 
-export function ReportSummary({
-  report,
-  actionItems,
-  onShowActionItems,
-}: ReportSummaryProps): ReactElement {
+export function ReportSummary({ report, actionItems }: ReportSummaryProps): ReactElement {
+  const navigation = useNavigation();
   const contributions = getContributions(report);
   const facilitatorText = report.facilitatorName ? ` · Led by ${report.facilitatorName}` : '';
   return (
@@ -83,9 +80,16 @@ export function ReportSummary({
         <Chip
           label={formatActionItemProgress(actionItems)}
           icon="checkmark-circle-outline"
-          trailingIcon="arrow-down"
+          trailingIcon="chevron-forward"
+          aria-label={`${formatActionItemProgress(actionItems)}. Show on the board`}
           isSelected
-          onPress={onShowActionItems}
+          onPress={() =>
+            navigation.navigate(
+              'Home',
+              { screen: 'Board', params: { reportId: report.id } },
+              { pop: true },
+            )
+          }
           style={styles.progress}
         />
       )}
