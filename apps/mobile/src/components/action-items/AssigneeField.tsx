@@ -38,7 +38,7 @@ export function AssigneeField({ control, hint }: AssigneeFieldProps): ReactEleme
 
   function changeText(text: string): void {
     if (isAssigneeTextComplete(list.text, text)) commitText(text);
-    else changeList(list.entries, text);
+    else changeList(list.entries, text.trimStart());
   }
 
   function renameAssignee(renamed: Assignee): void {

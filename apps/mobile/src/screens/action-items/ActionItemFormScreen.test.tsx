@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/navigation/routes';
 import { selectActionItems } from '@/store/selectors/entities';
@@ -74,8 +74,6 @@ it('restores typed text when the form mounts again', async () => {
   unmount();
 
   renderForm(store);
-  // React Navigation registers the restored form's removal guard in a microtask.
-  await act(async () => {});
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Label the b');
   expect(screen.getByRole('button', { name: 'Remove qa@example.com' })).toBeOnTheScreen();
