@@ -3,6 +3,7 @@ import { LearnScreen } from '@/screens/learn/LearnScreen';
 import { QuizResultScreen } from '@/screens/learn/QuizResultScreen';
 import { QuizScreen } from '@/screens/learn/QuizScreen';
 import { TipsScreen } from '@/screens/learn/TipsScreen';
+import { VideoScreen } from '@/screens/learn/VideoScreen';
 
 import { Stack, Tab } from '../navigators';
 
@@ -14,5 +15,6 @@ export const learnScreens = (
     <Stack.Screen name="Tips" component={TipsScreen} />
     <Stack.Screen name="Quiz" component={QuizScreen} />
     <Stack.Screen name="QuizResult" component={QuizResultScreen} />
+    <Stack.Screen name="Video" component={VideoScreen} />
   </>
 );

@@ -44,9 +44,7 @@ export function AwardsScreen(): ReactElement {
   );
   return (
     <Screen header={<ScreenHeader title="Awards" actions={summary} />}>
-      <ScreenScrollView
-        refreshControl={<SyncRefreshControl />}
-      >
+      <ScreenScrollView refreshControl={<SyncRefreshControl />}>
         <View style={styles.grid}>
           {awards.map((award) => (
             <AwardCard key={award.code} award={award} />
