@@ -5,12 +5,16 @@ import { normalizeLine } from './text';
 
 export interface ReportMatch {
   report: Report;
-  matchingIdeas: Idea[];
+  matchingIdeas: readonly Idea[];
 }
+
+// One shared array lets memoized rows skip the reports that did not change.
+const NO_IDEAS: readonly Idea[] = [];
 
 /** Returns the reports in which the title and problem, or a single idea, match `query`. */
 export function searchReports(reports: readonly Report[], query: string): ReportMatch[] {
-  if (normalizeLine(query) === '') return reports.map((report) => ({ report, matchingIdeas: [] }));
+  if (normalizeLine(query) === '')
+    return reports.map((report) => ({ report, matchingIdeas: NO_IDEAS }));
 
   const isMatch = createSearchMatcher(query);
   return reports

@@ -4,6 +4,7 @@ import { selectReportById } from '@/store/selectors/entities';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
+import { MemoryStorage } from '@/testing/MemoryStorage';
 import { renderScreen } from '@/testing/renderWithProviders';
 import type { Report } from '@/types/api';
 
@@ -134,6 +135,15 @@ describe('add bar', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Add idea' }));
     enterText('New idea', 'OilNe');
     await waitFor(() => expect(screen.getByLabelText('New idea')).toHaveDisplayValue('Ne'));
+  });
+
+  it('keeps the text when storage fails', async () => {
+    const { getReport } = renderEditor();
+    enterText('New idea', 'Oil');
+    jest.spyOn(MemoryStorage.prototype, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
+    await press('button', 'Add idea');
+    expect(getReport()?.ideas).toEqual([]);
+    expect(screen.getByLabelText('New idea')).toHaveDisplayValue('Oil');
   });
 
   it('offers to add a pasted list as one idea per line', async () => {

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getShortName } from '@/domain/ideaGroups';
@@ -19,7 +19,7 @@ interface ParticipantPickerProps {
 }
 
 /** Shows a few people as pills, and more as tiles, so that twelve are each one tap away. */
-export function ParticipantPicker({
+export const ParticipantPicker = memo(function ParticipantPicker({
   participants,
   selectedId,
   onSelect,
@@ -72,7 +72,7 @@ export function ParticipantPicker({
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING },

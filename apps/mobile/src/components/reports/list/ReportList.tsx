@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/FloatingButton';
@@ -16,9 +16,12 @@ export function ReportList({ matches }: { matches: readonly ReportMatch[] }): Re
   const navigation = useNavigation();
   const [reportToDelete, setReportToDelete] = useState<Report>();
 
-  function openReport({ id, status }: Report): void {
-    navigation.navigate(status === 'draft' ? 'ReportEditor' : 'ReportView', { reportId: id });
-  }
+  const openReport = useCallback(
+    ({ id, status }: Report) => {
+      navigation.navigate(status === 'draft' ? 'ReportEditor' : 'ReportView', { reportId: id });
+    },
+    [navigation],
+  );
 
   return (
     <>

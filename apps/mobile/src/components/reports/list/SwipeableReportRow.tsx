@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -40,7 +40,7 @@ function DeleteIndicator({ progress }: { progress: SharedValue<number> }): React
   );
 }
 
-export function SwipeableReportRow({
+export const SwipeableReportRow = memo(function SwipeableReportRow({
   report,
   matchingIdeas,
   isConfirmingDelete,
@@ -71,7 +71,7 @@ export function SwipeableReportRow({
       />
     </ReanimatedSwipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.md, overflow: 'visible' },
