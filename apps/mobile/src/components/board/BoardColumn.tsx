@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type Ref, useCallback } from 'react';
+import { memo, type ReactElement, type Ref, useCallback, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
@@ -43,32 +43,40 @@ export const BoardColumn = memo(function BoardColumn({
   const { colors } = useTheme();
   const isRefused = useDropState(status) === 'refused';
 
+  // A handler that depended on `items` would render every card again after each change.
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  }, [items]);
+
   const handleMoveAction = useCallback(
     ({ id: itemId }: ActionItem, actionName: string) => {
       if (actionName !== 'up' && actionName !== 'down') {
         void onDrop({ itemId, toListId: actionName, beforeId: null });
         return;
       }
-      const beforeId = getBeforeIdForStep(items, itemId, actionName);
+      const beforeId = getBeforeIdForStep(itemsRef.current, itemId, actionName);
       if (beforeId === undefined) return;
       void onDrop({ itemId, toListId: status, beforeId }).then((isSaved) => {
         if (isSaved) AccessibilityInfo.announceForAccessibility(`Moved ${actionName}`);
       });
     },
-    [items, onDrop, status],
+    [onDrop, status],
   );
 
+  const firstItemId = items[0]?.id;
+  const lastItemId = items.at(-1)?.id;
   const renderCard = useCallback(
     (item: ActionItem) => (
       <BoardCard
         item={item}
         today={today}
-        canMoveUp={item.id !== items[0]?.id}
-        canMoveDown={item.id !== items.at(-1)?.id}
+        canMoveUp={item.id !== firstItemId}
+        canMoveDown={item.id !== lastItemId}
         onMoveAction={handleMoveAction}
       />
     ),
-    [handleMoveAction, items, today],
+    [firstItemId, handleMoveAction, lastItemId, today],
   );
 
   return (

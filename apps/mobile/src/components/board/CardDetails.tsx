@@ -64,7 +64,7 @@ export function CardDetails({
           {formatAssigneeNames(shownAssignments)}
         </Text>
         {hiddenCount > 0 && (
-          <Text variant="caption" weight="medium" color="textSecondary">
+          <Text variant="caption" weight="medium" color="textSecondary" style={styles.hiddenCount}>
             +{hiddenCount}
           </Text>
         )}
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   names: { flexShrink: 1, marginLeft: 6 },
+  hiddenCount: { flexShrink: 0 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

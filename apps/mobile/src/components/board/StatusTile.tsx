@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   refusedTile: { opacity: 0.55 },
   countRow: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, letterSpacing: -0.2 },
 });

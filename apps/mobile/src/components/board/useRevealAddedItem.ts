@@ -8,6 +8,9 @@ import type { ActionItem } from '@/types/api';
 
 import type { ColumnPager } from './useColumnPager';
 
+/** The board regains focus before the form has closed, and cannot scroll while it is detached. */
+const SCREEN_TRANSITION_MS = 300;
+
 /**
  * Scrolls to the end of To Do when the user comes back from adding an item. Returns the ref for
  * that column's list.
@@ -19,11 +22,14 @@ export function useRevealAddedItem(pager: ColumnPager): RefObject<FlashListRef<A
   const seen = useRef({ itemCount, isFocused });
 
   useEffect(() => {
-    if (isFocused && !seen.current.isFocused && itemCount > seen.current.itemCount) {
+    const isAdded = isFocused && !seen.current.isFocused && itemCount > seen.current.itemCount;
+    seen.current = { isFocused, itemCount: isFocused ? itemCount : seen.current.itemCount };
+    if (!isAdded) return undefined;
+    const timer = setTimeout(() => {
       pager.showColumn('todo');
       todoListRef.current?.scrollToEnd({ animated: false });
-    }
-    seen.current = { isFocused, itemCount: isFocused ? itemCount : seen.current.itemCount };
+    }, SCREEN_TRANSITION_MS);
+    return () => clearTimeout(timer);
   }, [isFocused, itemCount, pager]);
 
   return todoListRef;

@@ -10,7 +10,8 @@ export interface DragContextValue {
   /** A worklet. */
   liftRow: (listId: string, itemId: string) => void;
   activeDrag: ActiveDrag | null;
-  finishedDragCount: number;
+  /** The number of drops that have changed each list. */
+  dropCounts: Record<string, number>;
 }
 
 export const DragContext = createContext<DragContextValue | null>(null);

@@ -20,7 +20,7 @@ interface DragOverlayProps {
   drag: ActiveDrag;
   values: DragValues;
   onDrop: (drop: Drop) => Promise<boolean>;
-  onFinish: () => void;
+  onFinish: (changedListIds: string[]) => void;
 }
 
 /** Returns null when `destination` leaves the row where it was. */
@@ -48,19 +48,19 @@ export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps
   const handleRelease = useCallback(
     async (destination: Destination | null) => {
       const drop = destination && buildDrop(drag, destination);
-      if (!drop) {
-        await returnToSource();
-      } else if (destination.isAllowed) {
+      if (drop && destination.isAllowed) {
         playDropHaptic();
         const [, isAccepted] = await Promise.all([landAtDestination(destination), onDrop(drop)]);
-        if (!isAccepted) {
-          await returnToSource();
+        if (isAccepted) {
+          onFinish([drag.layout.source.listId, drop.toListId]);
+          return;
         }
-      } else {
+      } else if (drop) {
         playRefusalHaptic();
-        await Promise.all([returnToSource(), onDrop(drop)]);
+        void onDrop(drop);
       }
-      onFinish();
+      await returnToSource();
+      onFinish([]);
     },
     [drag, landAtDestination, onDrop, onFinish, returnToSource],
   );

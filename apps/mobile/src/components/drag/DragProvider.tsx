@@ -44,18 +44,21 @@ export function DragProvider({
     pagers: new Set(),
   }));
   const [activeDrag, setActiveDrag] = useState<ActiveDrag | null>(null);
-  const [finishedDragCount, setFinishedDragCount] = useState(0);
+  const [dropCounts, setDropCounts] = useState<Record<string, number>>({});
 
-  const finishDrag = useCallback(() => {
+  const finishDrag = useCallback((changedListIds: string[]) => {
     setActiveDrag(null);
-    setFinishedDragCount((count) => count + 1);
+    setDropCounts((counts) => ({
+      ...counts,
+      ...Object.fromEntries(changedListIds.map((id) => [id, (counts[id] ?? 0) + 1])),
+    }));
   }, []);
 
   const startDrag = useCallback(
     (listId: string, itemId: string) => {
       playLiftHaptic();
       void measureDrag({ containerRef, registry, listId, itemId, canDrop }).then((drag) =>
-        drag ? setActiveDrag(drag) : finishDrag(),
+        drag ? setActiveDrag(drag) : finishDrag([]),
       );
     },
     [canDrop, finishDrag, registry],
@@ -63,16 +66,17 @@ export function DragProvider({
 
   const { values, panGesture, liftRow } = useDragGesture(startDrag);
 
-  // Resetting before the commit that shows the new order would move the rows back for a frame.
+  // Every drag ends with a new `dropCounts`. Resetting before that commit, which shows the new
+  // order, would move the rows back for a frame.
   useEffect(() => {
     values.gap.set(null);
     values.hoveredTargetId.set(null);
     values.phase.set('idle');
-  }, [finishedDragCount, values]);
+  }, [dropCounts, values]);
 
   const context = useMemo(
-    () => ({ values, registry, panGesture, liftRow, activeDrag, finishedDragCount }),
-    [activeDrag, finishedDragCount, liftRow, panGesture, registry, values],
+    () => ({ values, registry, panGesture, liftRow, activeDrag, dropCounts }),
+    [activeDrag, dropCounts, liftRow, panGesture, registry, values],
   );
 
   return (

@@ -30,10 +30,10 @@ function AnimatedShift({ listId, index, children }: DragShiftProps): ReactElemen
 }
 
 /**
- * Moves its children aside for the gap. It remounts after each drag: a shared value resets on the
+ * Moves its children aside for the gap. It remounts after each drop: a shared value resets on the
  * UI thread, in a different frame from the commit that shows the new order, and a new key does not.
  */
 export function DragShift(props: DragShiftProps): ReactElement {
-  const { finishedDragCount } = useDragContext();
-  return <AnimatedShift key={finishedDragCount} {...props} />;
+  const { dropCounts } = useDragContext();
+  return <AnimatedShift key={dropCounts[props.listId] ?? 0} {...props} />;
 }

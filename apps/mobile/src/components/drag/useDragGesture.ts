@@ -27,17 +27,19 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
   const liftPointer = useSharedValue({ x: 0, y: 0 });
   const gap = useSharedValue<Gap | null>(null);
   const hoveredTargetId = useSharedValue<string | null>(null);
+  const isPanTracking = useSharedValue(false);
 
   const liftRow = useCallback(
     (listId: string, itemId: string) => {
       'worklet';
-      if (phase.get() === 'idle') {
+      // A second finger fails the pan, which could then never report the release.
+      if (phase.get() === 'idle' && isPanTracking.get()) {
         phase.set('held');
         liftPointer.set(pointer.get());
         scheduleOnRN(onLift, listId, itemId);
       }
     },
-    [liftPointer, onLift, phase, pointer],
+    [isPanTracking, liftPointer, onLift, phase, pointer],
   );
 
   const panGesture = useMemo(() => {
@@ -51,6 +53,10 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
     return Gesture.Pan()
       .manualActivation(true)
       .maxPointers(1)
+      .onBegin(() => {
+        'worklet';
+        isPanTracking.set(true);
+      })
       .onTouchesDown(trackPointer)
       .onTouchesMove((event, stateManager) => {
         'worklet';
@@ -61,11 +67,12 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
       })
       .onFinalize((_event, isSuccess) => {
         'worklet';
+        isPanTracking.set(false);
         if (phase.get() === 'held') {
           phase.set(isSuccess ? 'released' : 'cancelled');
         }
       });
-  }, [phase, pointer]);
+  }, [isPanTracking, phase, pointer]);
 
   const values = useMemo(
     () => ({ phase, pointer, liftPointer, gap, hoveredTargetId }),

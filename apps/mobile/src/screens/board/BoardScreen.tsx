@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { BoardPages } from '@/components/board/BoardPages';
 import { BoardPlaceholder } from '@/components/board/BoardPlaceholder';
@@ -32,7 +32,8 @@ export function BoardScreen({ navigation, route }: TabScreenProps<'Board'>): Rea
   );
   const [isOverdueOnly, setIsOverdueOnly] = useState(false);
   const [searchText, setSearchText] = useState<string | null>(null);
-  const query = useDeferredValue(normalizeLine(searchText ?? ''));
+  // Not deferred: FlashList mutates its layout while rendering, so an interrupted render crashes it.
+  const query = normalizeLine(searchText ?? '');
   const filter = useMemo(
     () => ({ reportId, isOverdueOnly, query }),
     [isOverdueOnly, query, reportId],
