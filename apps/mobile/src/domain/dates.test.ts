@@ -1,4 +1,4 @@
-import { formatTimestamp, getDueLabel, isOverdue } from './dates';
+import { formatTimestamp, getDueLabel } from './dates';
 
 const now = new Date(2027, 2, 1, 17, 0);
 
@@ -14,8 +14,8 @@ it.each([
 });
 
 it('becomes overdue at local midnight', () => {
-  expect(isOverdue('2027-03-01', new Date(2027, 2, 1, 23, 59))).toBe(false);
-  expect(isOverdue('2027-03-01', new Date(2027, 2, 2, 0, 0))).toBe(true);
+  expect(getDueLabel('2027-03-01', new Date(2027, 2, 1, 23, 59)).urgency).toBe('today');
+  expect(getDueLabel('2027-03-01', new Date(2027, 2, 2, 0, 0)).urgency).toBe('overdue');
 });
 
 it.each([

@@ -42,10 +42,6 @@ export function formatRecentCalendarDate(calendarDate: string, now = new Date())
   return formatShortDate(parseCalendarDate(calendarDate), now);
 }
 
-export function isOverdue(dueDate: string, now = new Date()): boolean {
-  return dueDate < toCalendarDate(now);
-}
-
 export function getDueLabel(dueDate: string, now = new Date()): DueLabel {
   const date = parseCalendarDate(dueDate);
   const remainingDayCount = differenceInCalendarDays(date, now);

@@ -3,7 +3,7 @@ import type { ActionItem, Report } from '@/types/api';
 import type { UserData } from './userData';
 
 export const POLL_INTERVAL_MS = 30_000;
-export const FAST_POLL_INTERVAL_MS = 2_000;
+const FAST_POLL_INTERVAL_MS = 2_000;
 
 function hasOutgoingEmail({ assignments, deletedAt }: ActionItem): boolean {
   return (

@@ -70,10 +70,6 @@ export const selectQuizAttempts = createSelector(
   (attempts) => [...attempts].sort((a, b) => compareTimesDescending(a.takenAt, b.takenAt)),
 );
 
-export function selectQuizAttemptById(state: RootState, id: string): QuizAttempt | undefined {
-  return findById(state.data.view.quizAttempts, id);
-}
-
 export function selectCurrentUser(state: RootState): User | null {
   return state.data.view.user;
 }

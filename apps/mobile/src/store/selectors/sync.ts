@@ -17,11 +17,6 @@ export function selectPendingCount(state: RootState): number {
   return state.data.mutations.length;
 }
 
-export const selectSyncStatus = createSelector(
-  [selectIsOffline, selectPendingCount],
-  (isOffline, pendingCount) => ({ isOffline, pendingCount }),
-);
-
 function getTargetId(mutation: Mutation): string | null {
   if ('ideaId' in mutation) return mutation.ideaId;
   if ('participantId' in mutation) return mutation.participantId;

@@ -150,6 +150,16 @@ it('removes the user’s data at an offline sign-out and ignores later writes', 
   expect(device.state.preferences).toMatchObject({ theme: 'dark', readArticleIds: [] });
 });
 
+it('sends the token with the request that revokes it', async () => {
+  const { api, device } = await createSyncedDevice();
+
+  await device.store.dispatch(signOut());
+
+  expect(api.requests).toMatchObject([
+    { url: '/auth/logout', headers: { Authorization: 'Bearer token' } },
+  ]);
+});
+
 it('drops a pull that finishes after another user has signed in', async () => {
   const { api, device } = await createSyncedDevice({ actionItems: [item] });
   let releaseResponses = () => {};
