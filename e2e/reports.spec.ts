@@ -93,7 +93,7 @@ test('offline ideas and half-typed text survive a restart', async ({
     .toEqual(['Weigh each box', 'Half a thought']);
 });
 
-test('a new idea scrolls into view in a long list', async ({ page, account, api }) => {
+test('a new idea scrolls into view in a long, virtualized list', async ({ page, account, api }) => {
   const report = await createReport(api, {
     participants: { Ana: 'Red' },
     // Taller rows come last, so the list's estimate of its own height is too low.
@@ -108,6 +108,7 @@ test('a new idea scrolls into view in a long list', async ({ page, account, api 
   await addIdea(page, 'Ana', 'The newest idea');
 
   await expect(getIdeaCard(page, 'The newest idea')).toBeInViewport({ ratio: 0.9 });
+  expect(await page.getByTestId('idea-card').count()).toBeLessThan(40);
 });
 
 test('dragging an idea saves its new order', async ({ page, account, api }) => {

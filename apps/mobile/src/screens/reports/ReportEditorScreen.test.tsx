@@ -140,6 +140,7 @@ describe('add bar', () => {
   it('keeps the text when storage fails', async () => {
     const { getReport } = renderEditor();
     enterText('New idea', 'Oil');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest.spyOn(MemoryStorage.prototype, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
     await press('button', 'Add idea');
     expect(getReport()?.ideas).toEqual([]);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
@@ -25,8 +25,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
   const { refresh } = useRefresh();
   const createReport = useCreateReport();
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query ?? '');
-  const matches = useMemo(() => searchReports(reports, deferredQuery), [reports, deferredQuery]);
+  const matches = useMemo(() => searchReports(reports, query ?? ''), [reports, query]);
   const isSearching = query !== null;
   const isEmpty = reports.length === 0 && loadStatus === 'loaded';
   const createAction = {
