@@ -77,6 +77,16 @@ describe('buildReportHtml', () => {
     );
   });
 
+  it.each(['Öl → prüfen', '检查皮带 🔧', 'فحص الحزام 3'])(
+    'prints %s as UTF-8 in its own writing direction',
+    (text) => {
+      const ideas = [buildIdea({ participantId: maya.id, text })];
+      const html = buildReportHtml({ ...report, ideas }, [], 'order');
+      expect(html).toContain('<meta charset="utf-8" />');
+      expect(html).toContain(`<p dir="auto">${text}</p>`);
+    },
+  );
+
   it('escapes markup in every user-supplied field', () => {
     const markup = '"><img src=x>';
     const participant = buildParticipant({ name: markup, color: markup });
