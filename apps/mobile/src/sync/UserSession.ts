@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { HttpClient } from '@/services/httpClient';
 import { getServerTimeMs } from '@/store/slices/clock';
-import { appendMutation, rejectMutation } from '@/store/slices/data';
+import { appendMutations, rejectMutation } from '@/store/slices/data';
 import type { RootState } from '@/store/types';
 
 import { createTaskQueue } from './createTaskQueue';
@@ -47,18 +47,21 @@ export class UserSession {
     if (!this.isClosed) this.dependencies.dispatch(action);
   }
 
-  /** Stores the mutation and only then shows it. Rejects if the storage write fails. */
-  enqueueMutation(input: MutationInput): Promise<void> {
+  /** Stores the mutations in one write and only then shows them. Rejects if that write fails. */
+  enqueueMutations(inputs: MutationInput[]): Promise<void> {
     return this.runEnqueueTask(async () => {
-      const state = this.getState();
-      const mutation: Mutation = {
+      const { data, clock } = this.getState();
+      const mutations = inputs.map((input): Mutation => ({
         ...input,
         id: this.dependencies.createId(),
         sequenceNumber: ++this.lastSequenceNumber,
-        updatedAt: getEditTime(state.data.view, input, getServerTimeMs(state.clock)),
-      };
-      await this.storage.writeValues('mutations', [[mutation.id, mutation]]);
-      this.dispatch(appendMutation(mutation));
+        updatedAt: getEditTime(data.view, input, getServerTimeMs(clock)),
+      }));
+      await this.storage.writeValues(
+        'mutations',
+        mutations.map((mutation) => [mutation.id, mutation]),
+      );
+      this.dispatch(appendMutations(mutations));
     });
   }
 

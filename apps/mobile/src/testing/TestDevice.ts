@@ -63,7 +63,7 @@ export class TestDevice {
 
   /** Enqueues the mutations and waits for the attempt to send them. */
   async enqueueMutations(...inputs: MutationInput[]): Promise<void> {
-    await Promise.all(inputs.map((input) => this.store.dispatch(enqueueMutation(input))));
+    await this.store.dispatch(enqueueMutation(...inputs));
     await this.worker.pushQueue();
   }
 

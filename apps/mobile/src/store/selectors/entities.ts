@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { findById, indexById } from '@/sync/collections';
-import type { ActionItem, AssignedItem, Award, QuizAttempt, Report, User } from '@/types/api';
+import type { ActionItem, AssignedItem, Award, Report, User } from '@/types/api';
 
 import type { RootState } from '../types';
 

@@ -18,7 +18,7 @@ export interface DataState extends Cache {
   view: UserData;
 }
 
-export const appendMutation = createAction<Mutation>('data/appendMutation');
+export const appendMutations = createAction<Mutation[]>('data/appendMutations');
 export const acknowledgeMutation = createAction<{ mutation: Mutation; result: ServerResult }>(
   'data/acknowledgeMutation',
 );
@@ -37,9 +37,9 @@ function rebaseState(state: DataState, nextSnapshot: UserData, mutations: Mutati
 
 // A plain reducer: createSlice would make Immer traverse and freeze thousands of cached entities.
 export function reduceData(state = initialState, action: UnknownAction): DataState {
-  if (appendMutation.match(action)) {
-    const mutations = [...state.mutations, action.payload];
-    return { ...state, mutations, view: applyMutation(state.view, action.payload) };
+  if (appendMutations.match(action)) {
+    const mutations = [...state.mutations, ...action.payload];
+    return { ...state, mutations, view: action.payload.reduce(applyMutation, state.view) };
   }
   if (acknowledgeMutation.match(action)) {
     const { mutation, result } = action.payload;

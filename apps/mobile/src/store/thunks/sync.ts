@@ -27,10 +27,10 @@ export function getSyncWorker(): AppThunk<SyncWorker> {
   return (_dispatch, _getState, context) => requireEngine(context).worker;
 }
 
-export function enqueueMutation(input: MutationInput): AppThunk<Promise<boolean>> {
+export function enqueueMutation(...inputs: MutationInput[]): AppThunk<Promise<boolean>> {
   return runStorageTask(async (_dispatch, _getState, context) => {
     const { session, worker } = requireEngine(context);
-    await session.enqueueMutation(input);
+    await session.enqueueMutations(inputs);
     void worker.pushQueue();
   });
 }

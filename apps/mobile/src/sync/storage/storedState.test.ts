@@ -56,6 +56,19 @@ it('opens on cached data and the queue, in order, without a request', async () =
   expect(api.requests).toEqual([]);
 });
 
+it('stores several inputs in one write and shows them in one update', async () => {
+  const { device } = await createSyncedDevice({ actionItems: [item] });
+  device.worker.stop();
+  const multiSet = jest.spyOn(device.storage, 'multiSet');
+  const queueLengths: number[] = [];
+  device.store.subscribe(() => queueLengths.push(device.state.data.mutations.length));
+
+  await device.store.dispatch(enqueueMutation(...['A', 'B', 'C'].map(buildRename)));
+
+  expect(multiSet).toHaveBeenCalledTimes(1);
+  expect(queueLengths).toEqual([3]);
+});
+
 it('resolves false and shows nothing but a toast if a mutation cannot be stored', async () => {
   const { device } = await createSyncedDevice({ actionItems: [item] });
   jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('SQLITE_FULL'));
