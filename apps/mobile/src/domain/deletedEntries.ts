@@ -12,6 +12,11 @@ export interface DeletedEntry {
   remainingDayCount: number;
 }
 
+/** Returns how many more days a deleted entity can be restored; 0 or less once it cannot. */
+export function countRemainingDays(deletedAt: string, now: Date | number): number {
+  return RETENTION_DAYS - differenceInDays(now, deletedAt);
+}
+
 /** Returns the entities that can still be restored, most recently deleted first. */
 export function listDeletedEntries(
   reports: readonly Report[],
@@ -24,7 +29,7 @@ export function listDeletedEntries(
   ): DeletedEntry[] =>
     entities.flatMap(({ id, title, deletedAt }) => {
       if (deletedAt === null) return [];
-      const remainingDayCount = RETENTION_DAYS - differenceInDays(now, deletedAt);
+      const remainingDayCount = countRemainingDays(deletedAt, now);
       return remainingDayCount > 0 ? { kind, id, title, deletedAt, remainingDayCount } : [];
     });
   return [...buildEntries('report', reports), ...buildEntries('actionItem', actionItems)].sort(

@@ -1,3 +1,4 @@
+import { countRemainingDays } from '@/domain/deletedEntries';
 import { sortByPosition } from '@/domain/positions';
 import type { ActionItem, Report } from '@/types/api';
 
@@ -19,6 +20,7 @@ export interface Pull {
   actionItems: Changes<ActionItem>;
   account: AccountData | null;
   cursors: Cursors;
+  serverTimeMs: number;
 }
 
 function mergeChanges<Entity extends Identified>(
@@ -30,13 +32,27 @@ function mergeChanges<Entity extends Identified>(
   return [...indexById(isComplete ? entities : [...current, ...entities]).values()];
 }
 
+/** The server purges these without telling a device that has already pulled their deletion. */
+function removeExpired<Entity extends Report | ActionItem>(
+  entities: Entity[],
+  serverTimeMs: number,
+): Entity[] {
+  const keptEntities = entities.filter(
+    ({ deletedAt }) => deletedAt === null || countRemainingDays(deletedAt, serverTimeMs) > 0,
+  );
+  return keptEntities.length === entities.length ? entities : keptEntities;
+}
+
 export function mergePull(snapshot: UserData, pull: Pull): UserData {
   const reportChanges = { ...pull.reports, entities: pull.reports.entities.map(sortIdeas) };
-  const actionItems = mergeChanges(snapshot.actionItems, pull.actionItems);
+  const actionItems = removeExpired(
+    mergeChanges(snapshot.actionItems, pull.actionItems),
+    pull.serverTimeMs,
+  );
   return {
     ...snapshot,
     ...pull.account,
-    reports: mergeChanges(snapshot.reports, reportChanges),
+    reports: removeExpired(mergeChanges(snapshot.reports, reportChanges), pull.serverTimeMs),
     actionItems: actionItems === snapshot.actionItems ? actionItems : sortByPosition(actionItems),
   };
 }

@@ -50,6 +50,24 @@ it('reloads after an expired cursor and drops purged entities from storage too',
   expect(selectActionItems(device.state)).toEqual([keptItem]);
 });
 
+it('drops an entity from the device 30 days after its deletion', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-30T12:00:00Z') });
+  const deletedAt = '2027-01-01T12:00:00Z';
+  const { api, device } = await createSyncedDevice({
+    reports: [buildReport({ deletedAt })],
+    actionItems: [buildActionItem({ deletedAt })],
+  });
+  expect(device.state.data.snapshot).toMatchObject({ reports: [{}], actionItems: [{}] });
+  api.reports = [];
+  api.actionItems = [];
+  jest.setSystemTime(new Date('2027-01-31T12:00:00Z'));
+
+  await device.worker.synchronize();
+  await device.launch();
+
+  expect(device.state.data.snapshot).toMatchObject({ reports: [], actionItems: [] });
+});
+
 it('orders ideas with equal positions by id', async () => {
   const ideas = ['c', 'a', 'b'].map((id) => buildIdea({ id, position: 1 }));
 

@@ -5,6 +5,7 @@ import { listAwards } from '@/services/awards';
 import type { HttpClient } from '@/services/httpClient';
 import { listQuizAttempts } from '@/services/quizAttempts';
 import { listReports } from '@/services/reports';
+import { getServerTimeMs } from '@/store/slices/clock';
 import { storePull } from '@/store/slices/data';
 import type { PullQuery, ReportPage } from '@/types/api';
 
@@ -61,6 +62,9 @@ export async function pullChanges(session: UserSession, scope: PullScope): Promi
     data.mutations.length > 0
       ? cursors
       : { reports: reports.revision, actionItems: actionItems.revision };
-  session.dispatch(storePull({ reports, actionItems, account, cursors: nextCursors }));
+  const serverTimeMs = getServerTimeMs(session.getState().clock);
+  session.dispatch(
+    storePull({ reports, actionItems, account, cursors: nextCursors, serverTimeMs }),
+  );
   await session.saveCache();
 }

@@ -70,6 +70,7 @@ it('keeps the identity of unchanged ideas when a pull inserts one before them', 
       reports: { entities: [pulledReport], isComplete: false },
       actionItems: { entities: [], isComplete: false },
       account: null,
+      serverTimeMs: 0,
       cursors: { reports: 2, actionItems: 2 },
     }),
   );
