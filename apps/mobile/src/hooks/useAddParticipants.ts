@@ -2,6 +2,7 @@ import { createId } from '@/domain/ids';
 import { planNewParticipants, type ParticipantCandidate } from '@/domain/participantPlan';
 import { useAppStore } from '@/store/hooks';
 import { selectReportById } from '@/store/selectors/entities';
+import type { MutationInput } from '@/sync/mutations';
 
 import { useEnqueueMutation } from './useEnqueueMutation';
 
@@ -14,17 +15,13 @@ export function useAddParticipants(reportId: string): AddParticipants {
   return async (candidates) => {
     const report = selectReportById(store.getState(), reportId);
     if (report === undefined) return false;
-    const results = await Promise.all(
-      planNewParticipants(report, candidates).map(({ name, color }) =>
-        enqueueMutation({
-          type: 'participant/create',
-          reportId,
-          participantId: createId(),
-          name,
-          color,
-        }),
-      ),
+    return enqueueMutation(
+      ...planNewParticipants(report, candidates).map((participant): MutationInput => ({
+        type: 'participant/create',
+        reportId,
+        participantId: createId(),
+        ...participant,
+      })),
     );
-    return results.every(Boolean);
   };
 }

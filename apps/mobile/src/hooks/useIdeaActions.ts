@@ -13,7 +13,7 @@ type IdeaContent = Pick<Idea, 'participantId' | 'text' | 'sectionLabel'>;
 type IdeaChanges = Extract<MutationInput, { type: 'idea/update' }>['changes'];
 
 interface IdeaActions {
-  addIdea: (content: IdeaContent, beforeId?: string) => Promise<boolean>;
+  addIdeas: (contents: readonly IdeaContent[], beforeId?: string) => Promise<boolean>;
   updateIdea: (ideaId: string, changes: IdeaChanges) => Promise<boolean>;
   /** Deletes at once and offers Undo in a toast. */
   deleteIdea: (ideaId: string) => Promise<void>;
@@ -30,16 +30,18 @@ export function useIdeaActions(reportId: string): IdeaActions {
     const getIdeas: IdeaActions['getIdeas'] = () =>
       selectReportById(store.getState(), reportId)?.ideas ?? [];
 
-    const addIdea: IdeaActions['addIdea'] = ({ participantId, text, sectionLabel }, beforeId) =>
-      enqueueMutation({
-        type: 'idea/create',
-        reportId,
-        ideaId: createId(),
-        participantId,
-        text,
-        sectionLabel,
-        beforeId,
-      });
+    const addIdeas: IdeaActions['addIdeas'] = (contents, beforeId) =>
+      enqueueMutation(
+        ...contents.map(({ participantId, text, sectionLabel }): MutationInput => ({
+          type: 'idea/create',
+          reportId,
+          ideaId: createId(),
+          participantId,
+          text,
+          sectionLabel,
+          beforeId,
+        })),
+      );
 
     const updateIdea: IdeaActions['updateIdea'] = (ideaId, changes) =>
       enqueueMutation({ type: 'idea/update', reportId, ideaId, changes });
@@ -51,10 +53,10 @@ export function useIdeaActions(reportId: string): IdeaActions {
       if (!idea || !(await enqueueMutation({ type: 'idea/delete', reportId, ideaId }))) return;
       showToast({
         message: 'Idea deleted',
-        action: { label: 'Undo', onPress: () => void addIdea(idea, ideas[index + 1]?.id) },
+        action: { label: 'Undo', onPress: () => void addIdeas([idea], ideas[index + 1]?.id) },
       });
     };
 
-    return { addIdea, updateIdea, deleteIdea, getIdeas };
+    return { addIdeas, updateIdea, deleteIdea, getIdeas };
   }, [enqueueMutation, reportId, showToast, store]);
 }

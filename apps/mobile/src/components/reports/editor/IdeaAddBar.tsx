@@ -27,7 +27,7 @@ interface IdeaAddBarProps {
 
 export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement | null {
   const { participants, sections } = report;
-  const { addIdea } = useIdeaActions(report.id);
+  const { addIdeas } = useIdeaActions(report.id);
   const draft = useEntryDraft(`new-idea:${report.id}`);
   // These are drafts too, so that restored text is credited to the person who said it.
   const [participantId, setParticipantId] = useDraft(`new-idea-participant:${report.id}`);
@@ -39,13 +39,13 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
   const sectionLabel = sections.includes(draftSectionLabel) ? draftSectionLabel : null;
   const listItems = parseListItems(draft.text);
 
-  const addIdeas = (texts: string[]): void => {
+  const submitIdeas = (texts: string[]): void => {
     void draft.submit(getAddIdeasError(report, texts), async () => {
-      const results = await Promise.all(
-        texts.map((text) => addIdea({ participantId: participant.id, text, sectionLabel })),
+      const isSaved = await addIdeas(
+        texts.map((text) => ({ participantId: participant.id, text, sectionLabel })),
       );
-      onAdded();
-      return results.every(Boolean);
+      if (isSaved) onAdded();
+      return isSaved;
     });
   };
   const selectSection = (label: string | null): void => {
@@ -71,7 +71,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
           label={`Add as ${listItems.length} ideas, one per line`}
           icon="list"
           variant="secondary"
-          onPress={() => addIdeas(listItems)}
+          onPress={() => submitIdeas(listItems)}
         />
       )}
       <EntryField
@@ -81,7 +81,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
         characterLimit={listItems.length > 1 ? undefined : TEXT_RULES.idea.maxLength}
         multiline
         draft={draft}
-        onAdd={() => addIdeas([normalizeText(draft.text)])}
+        onAdd={() => submitIdeas([normalizeText(draft.text)])}
         trailing={
           sectionLabel === null ? (
             sections.length > 0 && (
