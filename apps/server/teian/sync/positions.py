@@ -10,8 +10,9 @@ from teian.reports.models import Idea
 from teian.sync.models import SyncedEntity
 from teian.sync.writes import Write
 
-POSITION_GAP = 2**24
-MIN_GAP_PER_ROW = 16
+# Leaves room for two million appends to one list within JavaScript's safe integers.
+POSITION_GAP = 2**32
+MIN_GAP_PER_ROW = 256
 
 
 def spread_positions(lower_bound: int, following_positions: Sequence[int]) -> list[int]:
@@ -27,6 +28,23 @@ def spread_positions(lower_bound: int, following_positions: Sequence[int]) -> li
     else:
         row_count, gap = len(following_positions) + 1, POSITION_GAP
     return [lower_bound + gap * step for step in range(1, row_count + 1)]
+
+
+def mirror_positions(positions: Sequence[int]) -> list[int]:
+    return [-position for position in reversed(positions)]
+
+
+def insert_position(positions: Sequence[int], index: int) -> list[int]:
+    """Return `positions` with a new one at `index`, renumbering the side that has fewer changes.
+
+    Repeated drops use up the gaps on one side only, so the other side nearly always has room.
+    """
+    preceding, following = positions[:index], positions[index:]
+    forward = spread_positions(preceding[-1], following)
+    backward = mirror_positions(spread_positions(-following[0], mirror_positions(preceding)))
+    if len(forward) <= len(backward):
+        return [*preceding, *forward, *following[len(forward) - 1 :]]
+    return [*preceding[: index + 1 - len(backward)], *backward, *following]
 
 
 class OrderedList:
@@ -45,11 +63,7 @@ class OrderedList:
         self.select_last = other_rows.order_by(model.position.desc()).limit(1)
         self.select_next = other_rows.where(model.id == bindparam("before_id"))
         self.select_previous = self.select_last.where(sort_key < next_row)
-        self.select_following = (
-            other_rows.add_columns(model.id)
-            .where(sort_key >= next_row)
-            .order_by(model.position, model.id)
-        )
+        self.select_all = other_rows.add_columns(model.id).order_by(model.position, model.id)
 
     def allocate_position(
         self, write: Write, row_id: UUID, before_id: UUID | None, **condition_parameters: object
@@ -67,20 +81,19 @@ class OrderedList:
             return upper_bound - POSITION_GAP
         if upper_bound - lower_bound > 1:
             return (lower_bound + upper_bound) // 2
-        return self.renumber_following_rows(write, lower_bound, parameters)
+        return self.renumber_rows(write, parameters)
 
-    def renumber_following_rows(
-        self, write: Write, lower_bound: int, parameters: Mapping[str, object]
-    ) -> int:
-        """Open a gap after `lower_bound`, and return the position that is now free."""
-        rows = write.session.execute(self.select_following, parameters).all()
-        free_position, *positions = spread_positions(lower_bound, [row.position for row in rows])
+    def renumber_rows(self, write: Write, parameters: Mapping[str, object]) -> int:
+        """Open a gap before the row `before_id`, and return the position that is now free."""
+        rows = write.session.execute(self.select_all, parameters).all()
+        index = [row.id for row in rows].index(parameters["before_id"])
+        positions = insert_position([row.position for row in rows], index)
+        free_position = positions.pop(index)
         revision = {"revision": write.revision} if issubclass(self.model, SyncedEntity) else {}
-        write.session.execute(
-            update(self.model),
-            [
-                {"id": row.id, "position": position, **revision}
-                for row, position in zip(rows, positions, strict=False)
-            ],
-        )
+        changes = [
+            {"id": row.id, "position": position, **revision}
+            for row, position in zip(rows, positions, strict=True)
+            if position != row.position
+        ]
+        write.session.execute(update(self.model), changes)
         return free_position

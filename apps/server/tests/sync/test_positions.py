@@ -2,9 +2,11 @@ import random
 
 import pytest
 
-from teian.sync.positions import POSITION_GAP, spread_positions
+from teian.sync.positions import POSITION_GAP, insert_position
 from tests.bulk_factories import insert_action_items
 from tests.factories import create_action_item, move_action_item, read_json
+
+DROP_COUNT = 2000
 
 
 def list_column(client, status):
@@ -49,43 +51,60 @@ def test_move_appends_when_before_id_is_in_another_column(client):
     assert list_column(client, "in_review") == [first_id, item["id"]]
 
 
-def test_60_drops_at_one_index_reach_an_incremental_client_in_exact_order(client, session):
-    expected_order = insert_action_items(session, client.user, 62)
+@pytest.mark.parametrize("index", [1, 30])
+def test_60_drops_at_one_index_reach_an_incremental_client_in_exact_order(client, session, index):
+    expected_order = insert_action_items(session, client.user, 92)
     page = read_json(client.get("/action-items"))
     positions = {item["id"]: item["position"] for item in page["items"]}
 
     for _ in range(60):
         item_id = expected_order.pop()
-        reorder_card(client, item_id, before_id=expected_order[1])
-        expected_order.insert(1, item_id)
+        reorder_card(client, item_id, before_id=expected_order[index])
+        expected_order.insert(index, item_id)
         page = read_json(client.get("/action-items", params={"sinceRevision": page["revision"]}))
         positions |= {item["id"]: item["position"] for item in page["items"]}
 
     assert sorted(positions, key=positions.get) == expected_order
 
 
-def count_renumbered_rows(list_length, insert_count, choose_index):
+def count_renumbered_rows(list_length, get_offset):
+    """Insert DROP_COUNT rows, each `get_offset(drop_index)` rows after the middle of the list."""
     positions = [index * POSITION_GAP for index in range(list_length)]
     renumbered_count = 0
-    for insert_index in range(insert_count):
-        index = choose_index(insert_index)
+    for drop_index in range(DROP_COUNT):
+        index = list_length // 2 + get_offset(drop_index)
         lower_bound, upper_bound = positions[index - 1 : index + 1]
         if upper_bound - lower_bound > 1:
-            new_positions = [(lower_bound + upper_bound) // 2]
-        else:
-            new_positions = spread_positions(lower_bound, positions[index:])
-        positions[index : index + len(new_positions) - 1] = new_positions
-        renumbered_count += len(new_positions) - 1
+            positions.insert(index, (lower_bound + upper_bound) // 2)
+            continue
+        new_positions = insert_position(positions, index)
+        other_positions = new_positions[:index] + new_positions[index + 1 :]
+        renumbered_count += sum(
+            new != old for new, old in zip(other_positions, positions, strict=True)
+        )
+        positions = new_positions
     assert positions == sorted(set(positions))
     return renumbered_count
 
 
+@pytest.mark.parametrize("list_length", [50, 5000])
 @pytest.mark.parametrize(
-    "choose_index",
-    [lambda _: 1, lambda count: 1 + count, lambda count: random.Random(count).randint(1, 3)],
-    ids=["at one index", "before one card", "near the top"],
+    ("get_offset", "max_rows_per_drop"),
+    [
+        pytest.param(lambda _: 0, 0.1, id="at one index"),
+        pytest.param(lambda drop_index: drop_index, 0.1, id="before one card"),
+        pytest.param(lambda seed: random.Random(seed).randrange(3), 0.1, id="near one index"),
+        pytest.param(lambda drop_index: drop_index // 2, 5, id="between the last two drops"),
+    ],
 )
-def test_renumbered_row_count_does_not_depend_on_the_list_length(choose_index):
-    counts = [count_renumbered_rows(length, 2000, choose_index) for length in (50, 5000)]
+def test_drops_renumber_a_bounded_row_count(list_length, get_offset, max_rows_per_drop):
+    assert count_renumbered_rows(list_length, get_offset) <= max_rows_per_drop * DROP_COUNT
 
-    assert counts[0] == counts[1] > 0
+
+@pytest.mark.parametrize("positions", [[0, 1], [0, 1, 2, 3], [-9000, 0, 1, 2], [0, 1, 2, 9000]])
+def test_insert_into_adjacent_positions_keeps_them_ascending(positions):
+    for index in range(1, len(positions)):
+        new_positions = insert_position(positions, index)
+
+        assert len(new_positions) == len(positions) + 1
+        assert new_positions == sorted(set(new_positions))
