@@ -46,12 +46,30 @@ def test_deleted_entity_is_purged_after_30_days(
     assert len(read_json(client.get(path))["items"]) == expected_count
 
 
-def test_cursor_from_before_a_purge_returns_410(client, session_factory):
+def pull_reports(client, since_revision):
+    return client.get("/reports", params={"sinceRevision": since_revision})
+
+
+@pytest.mark.parametrize("day_count", [29.5, 31])
+@pytest.mark.parametrize(
+    ("path", "create_entity"), [("/reports", create_report), ("/action-items", create_action_item)]
+)
+def test_cursor_that_missed_a_deletion_returns_410_from_a_day_before_the_purge(
+    client, session_factory, path, create_entity, day_count
+):
+    entity = create_entity(client)
+    read_json(client.delete(f"{path}/{entity['id']}"))
+
+    run_after_days(purge_deleted_entities, session_factory, day_count)
+
+    response = client.get(path, params={"sinceRevision": entity["revision"]})
+    assert read_error(response) == (410, "cursor_expired")
+
+
+def test_cursor_that_includes_the_deletion_stays_valid_after_the_purge(client, session_factory):
     deleted_report = purge_one_report(client, session_factory)
 
-    response = client.get("/reports", params={"sinceRevision": deleted_report["revision"]})
-
-    assert read_error(response) == (410, "cursor_expired")
+    assert read_json(pull_reports(client, deleted_report["revision"]))["items"] == []
 
 
 def test_paged_reload_after_a_purge_yields_a_valid_cursor(client, session_factory, monkeypatch):
@@ -63,7 +81,7 @@ def test_paged_reload_after_a_purge_yields_a_valid_cursor(client, session_factor
     page_token = read_json(client.get("/reports"))["nextPageToken"]
     revision = read_json(client.get("/reports", params={"pageToken": page_token}))["revision"]
 
-    assert read_json(client.get("/reports", params={"sinceRevision": revision}))["items"] == []
+    assert read_json(pull_reports(client, revision))["items"] == []
 
 
 def test_purge_keeps_the_cursors_of_other_users_valid(client, create_client, session_factory):
@@ -72,7 +90,7 @@ def test_purge_keeps_the_cursors_of_other_users_valid(client, create_client, ses
 
     purge_one_report(client, session_factory)
 
-    assert other_client.get("/reports", params={"sinceRevision": revision}).status_code == 200
+    assert pull_reports(other_client, revision).status_code == 200
 
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(89, 1), (91, 0)])
