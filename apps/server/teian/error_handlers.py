@@ -16,7 +16,6 @@ logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 10
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
-    HTTPStatus.UNAUTHORIZED: ErrorCode.INVALID_TOKEN,
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.BODY_TOO_LARGE,

@@ -5,17 +5,14 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from teian.api import create_api
 from teian.database import create_database_engine, create_session_factory
 from teian.links.pages import mount_public_pages
 from teian.log_records import install_exception_redaction
-from teian.middleware import NoStoreMiddleware
+from teian.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from teian.scheduler import create_scheduler
 from teian.settings import Settings
-
-MAX_BODY_BYTES = 1024 * 1024
 
 
 @asynccontextmanager
@@ -37,7 +34,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.session_semaphore = Semaphore(settings.database_pool_size)
     mount_public_pages(app)
 
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     # The fastest level already shrinks a page of action items several times over.
     app.add_middleware(GZipMiddleware, compresslevel=1)

@@ -1,8 +1,9 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from teian.main import MAX_BODY_BYTES, create_app
-from tests.factories import build_report_body, create_report, read_error
+from teian.main import create_app
+from teian.middleware import MAX_BODY_BYTES
+from tests.factories import build_report_body, create_report, read_error, read_json
 
 PREVIEW_ORIGIN = "https://preview.example.com"
 
@@ -37,7 +38,23 @@ def test_malformed_body_is_refused(client, content):
 def test_body_above_the_limit_returns_413(client):
     response = client.post("/reports", json=build_report_body(problem="x" * MAX_BODY_BYTES))
 
-    assert response.status_code == 413
+    assert read_error(response) == (413, "body_too_large")
+
+
+def test_body_above_the_limit_without_content_length_returns_413(client):
+    chunks = iter([b" " * MAX_BODY_BYTES, b"{}"])
+
+    response = client.post("/reports", content=chunks, headers={"Content-Type": "application/json"})
+
+    assert read_error(response) == (413, "body_too_large")
+
+
+def test_write_that_ignores_an_oversized_body_reports_its_success(client):
+    path = f"/reports/{create_report(client)['id']}"
+
+    response = client.request("DELETE", path, content=b" " * (MAX_BODY_BYTES + 1))
+
+    assert read_json(response)["deletedAt"] is not None
 
 
 def test_responses_forbid_caching(client):
