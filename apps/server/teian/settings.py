@@ -1,4 +1,4 @@
-from pathlib import Path
+from email.utils import parseaddr
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
@@ -24,9 +24,13 @@ def remove_trailing_slash(url: str) -> str:
     return url.rstrip("/")
 
 
+def check_sender(sender: str) -> str:
+    if "@" not in parseaddr(sender)[1]:
+        raise ValueError("must contain an address, as in: Teian <teian@example.com>")
+    return sender
+
+
 BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(remove_trailing_slash)]
-# The public pages use the font files that npm installs for the app.
-APP_FONT_DIRECTORY = Path(__file__).parent / "../../../node_modules/@expo-google-fonts/poppins"
 COMMA_SEPARATED = BeforeValidator(split_on_commas)
 
 
@@ -44,7 +48,6 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: BaseUrl
-    font_directory: Path = APP_FONT_DIRECTORY
     cors_origins: Annotated[list[BaseUrl], NoDecode, COMMA_SEPARATED] = []
 
     smtp_host: str
@@ -53,7 +56,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_timeout_seconds: PositiveFloat = 20
-    email_from: str
+    email_from: Annotated[str, AfterValidator(check_sender)]
     email_retry_delays_seconds: Annotated[list[NonNegativeFloat], NoDecode, COMMA_SEPARATED] = [
         60,
         300,

@@ -55,3 +55,10 @@ def test_validation_error_does_not_print_the_value(monkeypatch):
         Settings()
 
     assert "hunter2" not in str(error.value)
+
+
+def test_email_from_without_an_address_is_refused(monkeypatch):
+    monkeypatch.setenv("EMAIL_FROM", "Teian")
+
+    with pytest.raises(ValidationError, match="email_from"):
+        Settings()

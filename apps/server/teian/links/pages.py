@@ -3,23 +3,22 @@
 import logging
 from http import HTTPStatus
 from pathlib import Path
-from typing import Literal
 
-from fastapi import FastAPI, HTTPException, Request, Response
-from fastapi.responses import FileResponse
+from fastapi import FastAPI, Request, Response
 from fastapi.staticfiles import StaticFiles
+from starlette.types import Scope
 
 from teian.error_handlers import convert_to_api_error, register_error_handlers
 from teian.links import assignee_page, contribution_page, shared_report_page
 from teian.links.access_log import redact_link_tokens
 from teian.links.rendering import render_page
 from teian.links.service import PAGES_PATH
-from teian.settings import AppSettings
 
-FONT_CACHE_CONTROL = "public, max-age=2592000"
+# Every submitted idea loads a page, which must not download the fonts again.
+STATIC_CACHE_CONTROL = "public, max-age=3600"
 
 
-def describe_error(status_code: int) -> tuple[str, str, str]:
+def get_error_content(status_code: int) -> tuple[str, str, str]:
     """Return the icon name, heading and advice for `status_code`."""
     match status_code:
         case HTTPStatus.NOT_FOUND:
@@ -37,7 +36,7 @@ def describe_error(status_code: int) -> tuple[str, str, str]:
 
 async def render_error_page(request: Request, error: Exception) -> Response:
     api_error = convert_to_api_error(error)
-    icon_name, heading, advice = describe_error(api_error.status_code)
+    icon_name, heading, advice = get_error_content(api_error.status_code)
     context = {
         "icon_name": icon_name,
         "heading": heading,
@@ -49,11 +48,11 @@ async def render_error_page(request: Request, error: Exception) -> Response:
     return response
 
 
-def get_font(weight: Literal["400Regular", "600SemiBold"], settings: AppSettings) -> Response:
-    path = settings.font_directory / weight / f"Poppins_{weight}.ttf"
-    if not path.is_file():
-        raise HTTPException(HTTPStatus.NOT_FOUND)
-    return FileResponse(path, media_type="font/ttf", headers={"Cache-Control": FONT_CACHE_CONTROL})
+class CacheableStaticFiles(StaticFiles):
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = STATIC_CACHE_CONTROL
+        return response
 
 
 def mount_public_pages(app: FastAPI) -> None:
@@ -63,7 +62,6 @@ def mount_public_pages(app: FastAPI) -> None:
     pages.include_router(assignee_page.router)
     pages.include_router(shared_report_page.router)
     pages.include_router(contribution_page.router)
-    pages.add_api_route("/fonts/{weight}.ttf", get_font)
-    pages.mount("/static", StaticFiles(directory=Path(__file__).parent / "static"))
+    pages.mount("/static", CacheableStaticFiles(directory=Path(__file__).parent / "static"))
     app.mount(PAGES_PATH, pages)
     logging.getLogger("uvicorn.access").addFilter(redact_link_tokens)

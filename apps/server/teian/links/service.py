@@ -25,6 +25,14 @@ def build_contribution_url(settings: Settings, token: str) -> str:
     return f"{settings.public_url}{PAGES_PATH}/ideas/{token}"
 
 
+def open_share_link(report: Report) -> None:
+    report.share_token = report.share_token or generate_link_token()
+
+
+def close_share_link(report: Report) -> None:
+    report.share_token = None
+
+
 def is_contribution_link_open(report: Report) -> bool:
     expires_at = report.contribution_expires_at
     return expires_at is not None and expires_at > get_current_time()
@@ -47,7 +55,7 @@ def close_contribution_link(report: Report) -> None:
 
 
 def revoke_report_links(report: Report) -> None:
-    report.share_token = None
+    close_share_link(report)
     close_contribution_link(report)
 
 

@@ -1,8 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.factories import (
     BLUE,
     add_idea,
@@ -83,8 +83,7 @@ def test_page_lists_only_the_ideas_of_the_chosen_participant(client, report, sub
 def test_concurrent_double_submit_adds_one_idea(client, report, submit_idea):
     form_id = generate_id()
 
-    with ThreadPoolExecutor(2) as executor:
-        responses = list(executor.map(lambda _: submit_idea("Add a jig", form_id=form_id), [1, 2]))
+    responses = run_concurrently(lambda text: submit_idea(text, form_id=form_id), ["Add a jig"] * 2)
 
     assert [response.status_code for response in responses] == [200, 200]
     assert list_idea_texts(client, report) == ["Add a jig"]
@@ -196,3 +195,15 @@ def test_submission_above_the_limit_returns_429_and_shows_its_text(settings, sub
     assert response.status_code == 429
     assert 0 < int(response.headers["Retry-After"]) <= 60
     assert "Second" in response.text
+
+
+def test_removed_participant_is_told_why_the_idea_was_refused(client, participant, submit_idea):
+    client.delete(f"/reports/{participant['reportId']}/participants/{participant['id']}")
+
+    assert "That name is no longer on the list." in submit_idea("Add a jig").text
+
+
+def test_link_ends_when_the_report_is_deleted(client, anonymous_client, report, link_url):
+    read_json(client.delete(f"/reports/{report['id']}"))
+
+    assert anonymous_client.get(link_url).status_code == 404

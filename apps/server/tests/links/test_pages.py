@@ -80,10 +80,16 @@ def test_access_log_contains_no_token(caplog, path, expected_path):
     assert caplog.messages == [f"GET {expected_path} 200"]
 
 
-def test_font_is_served_from_the_font_directory(anonymous_client, settings, tmp_path):
-    settings.font_directory = tmp_path
-    (tmp_path / "400Regular").mkdir()
-    (tmp_path / "400Regular/Poppins_400Regular.ttf").write_bytes(b"font")
+def test_fonts_of_the_stylesheet_are_served(anonymous_client):
+    stylesheet = anonymous_client.get("/links/static/theme.css").text
 
-    assert anonymous_client.get("/links/fonts/400Regular.ttf").content == b"font"
-    assert anonymous_client.get("/links/fonts/600SemiBold.ttf").status_code == 404
+    font_paths = re.findall(r"url\('(.+?)'\)", stylesheet)
+
+    statuses = [anonymous_client.get(f"/links/static/{path}").status_code for path in font_paths]
+    assert statuses == [200, 200]
+
+
+def test_static_files_are_cacheable(anonymous_client):
+    response = anonymous_client.get("/links/static/theme.css")
+
+    assert response.headers["Cache-Control"] == "public, max-age=3600"

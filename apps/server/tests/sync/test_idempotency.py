@@ -1,3 +1,5 @@
+import pytest
+
 from tests.factories import (
     add_participant,
     build_action_item_body,
@@ -106,3 +108,18 @@ def test_create_refuses_the_id_of_another_users_entity(client, create_client):
     body = build_report_body(id=create_report(create_client())["id"])
 
     assert read_error(client.post("/reports", json=body)) == (409, "duplicate_id")
+
+
+@pytest.mark.parametrize(
+    ("link_name", "field_name"),
+    [("share-link", "shareUrl"), ("contribution-link", "contributionLink")],
+)
+@pytest.mark.parametrize(("method", "later_method"), [("PUT", "DELETE"), ("DELETE", "PUT")])
+def test_replayed_link_call_does_not_undo_a_later_one(
+    client, link_name, field_name, method, later_method
+):
+    path = f"/reports/{create_report(client)['id']}/{link_name}"
+    read_json(client.request(method, path, headers=KEY_HEADER))
+    expected_link = read_json(client.request(later_method, path))[field_name]
+
+    assert read_json(client.request(method, path, headers=KEY_HEADER))[field_name] == expected_link

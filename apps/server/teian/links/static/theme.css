@@ -4,14 +4,14 @@
   font-family: Poppins;
   font-weight: 400;
   font-display: swap;
-  src: url('../fonts/400Regular.ttf');
+  src: url('fonts/Poppins_400Regular.ttf');
 }
 
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url('../fonts/600SemiBold.ttf');
+  src: url('fonts/Poppins_600SemiBold.ttf');
 }
 
 :root {

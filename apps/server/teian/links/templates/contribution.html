@@ -49,6 +49,9 @@
 {% endif %}
 
 {% else %}
+{% if error %}
+<p class="field-error" role="alert">{{ error }}</p>
+{% endif %}
 {% if text %}{{ unsent_idea(text) }}{% endif %}
 <h2 class="section-title">Pick your name</h2>
 {% if participants %}
