@@ -13,7 +13,7 @@ from teian.auth.dependencies import CurrentUser
 from teian.auth.models import User
 from teian.database import DatabaseSession
 from teian.errors import ApiError, ErrorCode
-from teian.sync.dependencies import IdempotencyKeyHeader
+from teian.sync.dependencies import BodyEditTime, IdempotencyKeyHeader
 
 router = APIRouter(prefix="/action-items", tags=["action items"])
 
@@ -40,7 +40,8 @@ def mark_work_finished(
     action_item_id: UUID,
     session: DatabaseSession,
     user: VerifiedUser,
+    edit_time: BodyEditTime,
     idempotency_key: IdempotencyKeyHeader = None,
 ) -> Response:
-    finish_assigned_work(session, user, action_item_id, idempotency_key)
+    finish_assigned_work(session, user, action_item_id, edit_time, idempotency_key)
     return build_assigned_item_response(session, user.email, action_item_id)

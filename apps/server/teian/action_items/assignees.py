@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -5,10 +6,11 @@ from sqlalchemy.orm import Session, contains_eager
 
 from teian.action_items.models import ActionItem, ActionItemStatus, Assignment
 from teian.action_items.schemas import AssigneeInput
+from teian.action_items.send_back import find_send_back_comment
 from teian.auth.models import User
 from teian.clock import get_current_time
 from teian.emails.queue import enqueue_assigned_emails, enqueue_work_finished_email
-from teian.errors import NotFoundError
+from teian.errors import ConflictError, ErrorCode, NotFoundError
 from teian.sync.writes import Write, begin_write
 
 
@@ -55,12 +57,28 @@ def get_assignment(session: Session, assignee: User, action_item_id: UUID) -> As
     return assignment
 
 
+def check_finish_follows_send_back(session: Session, item: ActionItem, edit_time: datetime) -> None:
+    """A write that was queued offline before a send back refers to the work that was returned."""
+    comment = find_send_back_comment(session, item)
+    if comment and edit_time < comment.created_at:
+        raise ConflictError(
+            ErrorCode.STALE_WRITE,
+            f"updatedAt={edit_time.isoformat()} is older than "
+            f"the send back at {comment.created_at.isoformat()}",
+        )
+
+
 def finish_assigned_work(
-    session: Session, assignee: User, action_item_id: UUID, idempotency_key: str | None
+    session: Session,
+    assignee: User,
+    action_item_id: UUID,
+    edit_time: datetime,
+    idempotency_key: str | None,
 ) -> None:
     owner_id = get_assignment(session, assignee, action_item_id).action_item.owner_id
     write = begin_write(session, owner_id, idempotency_key, actor_id=assignee.id)
     # Read again, because the owner may have changed the item while this request waited.
     assignment = get_assignment(session, assignee, action_item_id)
     if not write.is_replay:
+        check_finish_follows_send_back(session, assignment.action_item, edit_time)
         mark_work_finished(write, assignment.action_item, assignment)

@@ -84,3 +84,25 @@ def test_edit_from_a_fast_clock_does_not_block_a_later_edit(client):
 @pytest.mark.parametrize("edit_time", ["0001-01-01T00:00:00+23:00", "9999-12-31T23:59:59-23:00"])
 def test_extreme_edit_time_is_accepted(client, edit_time):
     assert create_report(client, updatedAt=edit_time)["status"] == "draft"
+
+
+def test_work_finished_from_before_a_send_back_returns_409(client, assignee_client):
+    item = create_action_item(client, status="in_review", updatedAt=format_time(hours=-1))
+    move_action_item(client, item, "in_progress", comment="Loose")
+
+    response = assignee_client.post(
+        f"/action-items/{item['id']}/work-finished", json={"updatedAt": format_time(minutes=-30)}
+    )
+
+    assert read_error(response) == (409, "stale_write")
+
+
+def test_work_finished_after_a_send_back_applies(client, assignee_client):
+    item = create_action_item(client, status="in_review")
+    move_action_item(client, item, "in_progress", comment="Loose")
+
+    response = assignee_client.post(
+        f"/action-items/{item['id']}/work-finished", json={"updatedAt": format_time()}
+    )
+
+    assert read_json(response)["workFinishedAt"] is not None
