@@ -70,8 +70,7 @@ class SmtpSession(socketserver.BaseRequestHandler):
             case "AUTH":
                 self.authenticate(line.split()[2])
             case "RCPT":
-                self.recipients.append(line.partition("<")[2].rpartition(">")[0])
-                self.reply("451 try again later" if self.server.is_rejecting else "250 ok")
+                self.add_recipient(line.partition("<")[2].rpartition(">")[0])
             case "DATA":
                 self.receive_message()
             case "QUIT":
@@ -84,6 +83,14 @@ class SmtpSession(socketserver.BaseRequestHandler):
         is_valid = (username, password) == self.server.credentials
         self.username = username if is_valid else None
         self.reply("235 ok" if is_valid else "535 invalid credentials")
+
+    def add_recipient(self, address):
+        if self.server.is_rejecting:
+            self.reply("451 try again later")
+            self.server.recipient_rejected.set()
+        else:
+            self.recipients.append(address)
+            self.reply("250 ok")
 
     def receive_message(self):
         self.reply("354 continue")
@@ -111,6 +118,7 @@ class SmtpServer(socketserver.ThreadingTCPServer):
         self.is_implicit_tls = False
         self.credentials = None
         self.is_rejecting = False
+        self.recipient_rejected = threading.Event()
         self.hanging_connection_count = 0
         self.hang_ended = threading.Event()
         self.quit_reply = "221 bye"

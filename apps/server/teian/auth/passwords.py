@@ -18,11 +18,15 @@ def verify_password(password: str, password_hash: str) -> bool:
     return bcrypt.checkpw(password.encode(), password_hash.encode())
 
 
-def hash_new_password(password: str, cost: int) -> str:
+def check_password_is_uncommon(password: str) -> None:
     if is_common_password(password):
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,
             ErrorCode.PASSWORD_TOO_COMMON,
             "password matches a common password or pattern",
         )
+
+
+def hash_new_password(password: str, cost: int) -> str:
+    check_password_is_uncommon(password)
     return hash_password(password, cost)

@@ -1,3 +1,4 @@
+import asyncio
 from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks
@@ -24,7 +25,10 @@ def schedule_code_email(
     with session_factory.begin() as session:
         code = codes.issue_code(session, settings, email, purpose)
     if code is not None:
-        background_tasks.add_task(send_code_email, settings, email, code, purpose)
+        # Uses asyncio's threads, so that a hanging SMTP server occupies none that run requests.
+        background_tasks.add_task(
+            asyncio.to_thread, send_code_email, settings, email, code, purpose
+        )
 
 
 @router.post("/signup", status_code=HTTPStatus.CREATED)

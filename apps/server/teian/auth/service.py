@@ -12,7 +12,12 @@ from sqlalchemy.orm import Session
 
 from teian.auth import codes, limits, schemas
 from teian.auth.models import CodePurpose, User
-from teian.auth.passwords import hash_new_password, hash_password, verify_password
+from teian.auth.passwords import (
+    check_password_is_uncommon,
+    hash_new_password,
+    hash_password,
+    verify_password,
+)
 from teian.auth.sessions import create_session_token, revoke_user_sessions
 from teian.database import SessionFactory
 from teian.errors import ApiError, ConflictError, ErrorCode
@@ -39,8 +44,10 @@ def sign_up(
     body: schemas.SignUpRequest,
     client_address: str,
 ) -> schemas.AuthSession:
+    # Checked first, so that a team behind one IP address loses no sign-up to a refused password.
+    check_password_is_uncommon(body.password)
     limits.limit_sign_ups(session_factory, settings, client_address)
-    password_hash = hash_new_password(body.password, settings.bcrypt_cost)
+    password_hash = hash_password(body.password, settings.bcrypt_cost)
     with session_factory.begin() as session:
         user = session.scalar(
             insert(User)

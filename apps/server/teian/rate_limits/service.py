@@ -3,7 +3,7 @@ import math
 from datetime import timedelta
 from http import HTTPStatus
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -29,22 +29,29 @@ def hash_key(key: str) -> str:
 
 
 def record_attempt(session: Session, key: str, limit: int, window: timedelta) -> timedelta | None:
-    """Count one attempt. Return the rest of the window if it exceeds `limit`, otherwise None."""
+    """Count one attempt, or return the rest of the window if `limit` has been reached.
+
+    A refused attempt is not counted, so that raising `limit` allows the whole difference.
+    """
     now = get_current_time()
+    key_digest = hash_key(key)
     is_expired = RateLimitCounter.expires_at <= now
-    attempt_count, expires_at = session.execute(
+    attempt_count = session.scalar(
         insert(RateLimitCounter)
-        .values(key_digest=hash_key(key), attempt_count=1, expires_at=now + window)
+        .values(key_digest=key_digest, attempt_count=1, expires_at=now + window)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_digest],
             set_={
                 "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
                 "expires_at": case((is_expired, now + window), else_=RateLimitCounter.expires_at),
             },
+            where=is_expired | (RateLimitCounter.attempt_count < limit),
         )
-        .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
-    ).one()
-    return expires_at - now if attempt_count > limit else None
+        .returning(RateLimitCounter.attempt_count)
+    )
+    if attempt_count is not None:
+        return None
+    return session.get_one(RateLimitCounter, key_digest).expires_at - now
 
 
 def enforce_rate_limit(
@@ -62,6 +69,10 @@ def reset_rate_limit(session: Session, key: str) -> None:
 
 
 def delete_expired_counters(session: Session) -> None:
-    session.execute(
-        delete(RateLimitCounter).where(RateLimitCounter.expires_at <= get_current_time())
+    """Skip locked rows: waiting for one while holding others could deadlock two writers."""
+    expired_keys = (
+        select(RateLimitCounter.key_digest)
+        .where(RateLimitCounter.expires_at <= get_current_time())
+        .with_for_update(skip_locked=True)
     )
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.key_digest.in_(expired_keys)))

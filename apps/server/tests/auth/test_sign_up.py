@@ -88,3 +88,10 @@ def test_sign_up_limit_applies_per_ip_address(app, anonymous_client, settings):
 
     assert post_sign_up(anonymous_client, email="dev@example.com").status_code == 429
     assert post_sign_up(other_client, email="dev@example.com").status_code == 201
+
+
+def test_common_password_does_not_count_toward_the_sign_up_limit(anonymous_client, settings):
+    settings.sign_up_limit = 1
+    post_sign_up(anonymous_client, password="password123")
+
+    assert post_sign_up(anonymous_client).status_code == 201

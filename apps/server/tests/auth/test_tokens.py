@@ -3,12 +3,13 @@ from datetime import timedelta
 import jwt
 import pytest
 import time_machine
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
 
 from teian.auth.cleanup import delete_expired_auth_rows
 from teian.auth.models import AuthSession
 from teian.clock import get_current_time
 from teian.rate_limits.models import RateLimitCounter
+from teian.rate_limits.service import delete_expired_counters
 from tests.auth.accounts import create_token_client, post_sign_in, post_sign_up
 from tests.factories import read_error
 
@@ -82,4 +83,14 @@ def test_cleanup_deletes_only_expired_sessions_and_counters(
         delete_expired_auth_rows(session_factory)
 
     assert count_rows(session, AuthSession) == 1
+    assert count_rows(session, RateLimitCounter) == 1
+
+
+def test_cleanup_does_not_wait_for_a_counter_in_use(account_client, session, session_factory):
+    session.execute(select(RateLimitCounter).with_for_update())
+
+    with travel_days(1), session_factory.begin() as cleanup_session:
+        cleanup_session.execute(text("SET LOCAL lock_timeout = '1s'"))
+        delete_expired_counters(cleanup_session)
+
     assert count_rows(session, RateLimitCounter) == 1

@@ -1,5 +1,3 @@
-import re
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -10,6 +8,8 @@ from teian.clock import get_current_time
 from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
 from teian.emails.models import EmailJob
 from teian.main import create_app
+from tests.auth.accounts import read_latest_code
+from tests.concurrency import run_concurrently
 from tests.factories import create_action_item, get_action_item, move_action_item, read_json
 
 TWO_ASSIGNEES = [{"email": "jo@example.com"}, {"email": "sara@example.com"}]
@@ -84,7 +84,7 @@ def test_job_is_retried_after_1_5_and_15_minutes_then_fails(
     assert "451" in session.scalar(select(EmailJob.last_error))
 
 
-def test_new_worker_sends_the_retry_with_the_same_message_id(
+def test_retry_has_the_message_id_of_its_job(
     client, session, smtp_server, deliver_due_emails, clock
 ):
     smtp_server.is_rejecting = True
@@ -136,8 +136,7 @@ def test_failed_work_finished_email_can_be_resent(
 def test_concurrent_workers_claim_a_job_once(client, session_factory, settings):
     create_action_item(client)
 
-    with ThreadPoolExecutor(8) as executor:
-        claims = list(executor.map(lambda _: claim_jobs(session_factory, settings), range(8)))
+    claims = run_concurrently(lambda _: claim_jobs(session_factory, settings), range(8))
 
     assert sum(map(len, claims)) == 1
 
@@ -223,12 +222,12 @@ def test_verified_owner_gets_the_higher_limit_for_delayed_email(
     create_client, settings, smtp_server, deliver_due_emails
 ):
     settings.unverified_daily_email_limit = 1
+    settings.daily_email_limit = 2
     client = create_client(is_verified=False)
     create_action_item(client, assignees=TWO_ASSIGNEES)
     assert len(deliver_due_emails()) == 1
 
     client.post("/auth/verify-request")
-    code = re.search(r"\d{8}", smtp_server.emails[-1].text)[0]
-    read_json(client.post("/auth/verify-confirm", json={"code": code}))
+    read_json(client.post("/auth/verify-confirm", json={"code": read_latest_code(smtp_server)}))
 
     assert len(deliver_due_emails()) == 1

@@ -1,10 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import pytest
 
 from teian.emails.reminders import enqueue_due_reminders
+from tests.concurrency import run_concurrently
 from tests.factories import create_action_item, get_action_item, read_error, read_json
 
 DUE_DATE = "2027-03-02"
@@ -38,8 +38,7 @@ def run_reminder_job(client, session_factory, clock, deliver_reminders):
         read_json(client.patch("/account", json={"timeZone": time_zone}))
         instant = datetime.fromisoformat(local_time).replace(tzinfo=ZoneInfo(time_zone))
         clock.move_to(instant.timestamp())
-        with ThreadPoolExecutor(worker_count) as executor:
-            list(executor.map(enqueue_due_reminders, [session_factory] * worker_count))
+        run_concurrently(enqueue_due_reminders, [session_factory] * worker_count)
         return deliver_reminders()
 
     return run
@@ -78,7 +77,7 @@ def test_replayed_reminder_succeeds_and_sends_once(client, deliver_reminders):
 
 
 @pytest.mark.parametrize("status", ["in_review", "done"])
-def test_reminder_returns_409_once_the_work_is_handed_in(client, status):
+def test_reminder_returns_409_when_status_is_in_review_or_done(client, status):
     item = create_action_item(client, status=status)
 
     assert read_error(post_reminder(client, item)) == (409, "nothing_to_remind")
