@@ -5,7 +5,7 @@ import { Provider } from 'react-redux';
 import type { TokenStorage } from '@/device/DeviceServices';
 import { createId } from '@/domain/ids';
 import { createHttpClient } from '@/services/httpClient';
-import { startSyncTriggers } from '@/sync/syncTriggers';
+import { configureNetInfo, startSyncTriggers } from '@/sync/syncTriggers';
 
 import { createAppStore } from './createAppStore';
 import { useAppDispatch, useAppSelector } from './hooks';
@@ -17,13 +17,10 @@ interface StoreProviderProps {
   children: ReactNode;
 }
 
-function SyncTriggers({ apiUrl }: { apiUrl: string }): null {
+function SyncTriggers(): null {
   const dispatch = useAppDispatch();
   const userId = useAppSelector((state) => state.session.userId);
-  useEffect(
-    () => (userId === null ? undefined : startSyncTriggers(dispatch, apiUrl)),
-    [apiUrl, dispatch, userId],
-  );
+  useEffect(() => (userId === null ? undefined : startSyncTriggers(dispatch)), [dispatch, userId]);
   return null;
 }
 
@@ -41,13 +38,15 @@ export function StoreProvider({ apiUrl, tokenStorage, children }: StoreProviderP
 
   useEffect(() => {
     // Fast Refresh runs effects again, which must not open the session a second time.
-    if (!isLoaded) void loadStore(store).then(() => setIsLoaded(true));
-  }, [isLoaded, store]);
+    if (isLoaded) return;
+    configureNetInfo(apiUrl);
+    void loadStore(store).then(() => setIsLoaded(true));
+  }, [apiUrl, isLoaded, store]);
 
   if (!isLoaded) return null;
   return (
     <Provider store={store}>
-      <SyncTriggers apiUrl={apiUrl} />
+      <SyncTriggers />
       {children}
     </Provider>
   );
