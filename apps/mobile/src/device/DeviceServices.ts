@@ -23,6 +23,8 @@ export interface DeviceServices {
   /** Opens the share sheet. The promise may never settle, so no UI state may depend on it. */
   sharePdf: (options: { uri: string; title: string }) => Promise<void>;
   shareLink: (options: { url: string; title: string }) => Promise<void>;
+  /** Themes what the system draws for the app: dialogs, share sheet, scroll indicators. */
+  setColorScheme?: (scheme: 'light' | 'dark' | 'system') => void;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 
 import { nativeDeviceServices } from './nativeDeviceServices';
 
@@ -50,4 +50,12 @@ it('shares a link in the field that the platform reads', async () => {
 
   const expectedContent = Platform.OS === 'ios' ? { url } : { message: url, title: 'Line 3' };
   expect(shareSpy.mock.calls[0]?.[0]).toEqual(expectedContent);
+});
+
+it('removes the color scheme override for the system preference', () => {
+  const setColorSchemeSpy = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  nativeDeviceServices.setColorScheme?.('system');
+
+  expect(setColorSchemeSpy).toHaveBeenCalledWith('unspecified');
 });

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 
 import { PAGE_MARGIN_POINTS } from '@/domain/pdf/reportStyles';
 
@@ -12,12 +12,14 @@ import { IosDatePicker } from './IosDatePicker';
 
 const TOKEN_KEY = 'session-token';
 
+// A backup restored to another iPhone must not carry the session with it.
+const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 export const nativeDeviceServices: DeviceServices = {
   tokenStorage: {
     getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, TOKEN_OPTIONS),
     deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
   },
 
@@ -51,4 +53,7 @@ export const nativeDeviceServices: DeviceServices = {
     const content = Platform.OS === 'ios' ? { url } : { message: url, title };
     await Share.share(content, { dialogTitle: title, subject: title });
   },
+
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 };
