@@ -20,5 +20,11 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** iOS scales text beyond 300%, at which one word is wider than a phone. */
+export const MAX_FONT_SCALE = 2;
+
+/** The font scale limit of text in buttons and toasts, which wrap but share the screen. */
+export const CONTROL_FONT_SCALE = 1.6;
+
 /** The font scale limit of text in bars and other rows that cannot grow or wrap. */
 export const COMPACT_FONT_SCALE = 1.3;

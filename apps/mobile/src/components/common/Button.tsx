@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { ColorName } from '@/theme/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/layout';
+import { CONTROL_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -65,7 +66,7 @@ export function Button({
         weight={variant === 'dashed' ? 'medium' : 'semibold'}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

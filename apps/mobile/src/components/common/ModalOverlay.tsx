@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { IsWindowShownContext } from '@/hooks/useAutoFocus';
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import { useTheme } from '@/theme/useTheme';
 
@@ -22,13 +23,19 @@ export function ModalOverlay({ label, onClose, children }: ModalOverlayProps): R
   const { colors } = useTheme();
   const progress = useEntranceProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const [isShown, setIsShown] = useState(false);
+
+  // A field behind the modal would keep its focus, and on some systems its keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
@@ -39,7 +46,7 @@ export function ModalOverlay({ label, onClose, children }: ModalOverlayProps): R
         >
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
         </Animated.View>
-        {children}
+        <IsWindowShownContext value={isShown}>{children}</IsWindowShownContext>
         <ToastHost isInModal />
       </GestureHandlerRootView>
     </Modal>

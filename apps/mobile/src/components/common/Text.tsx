@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { fontFamilies, typography, type FontWeight, type TextVariant } from '@/theme/typography';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type FontWeight,
+  type TextVariant,
+} from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -23,6 +29,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
         typography[variant],

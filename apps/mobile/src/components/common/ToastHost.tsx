@@ -17,6 +17,7 @@ import {
   spacing,
   TAB_BAR_HEIGHT,
 } from '@/theme/layout';
+import { CONTROL_FONT_SCALE } from '@/theme/typography';
 import { darkTheme, lightTheme, ThemeContext, useTheme } from '@/theme/useTheme';
 
 import { Button } from './Button';
@@ -52,7 +53,11 @@ export function ToastHost({
   const bottom = Math.max(clearance, insets.bottom + TAB_BAR_HEIGHT) + spacing.sm;
   const position = isInModal ? { top: insets.top + spacing.sm } : { bottom };
   return (
-    <KeyboardStickyView enabled={!isInModal} style={[styles.host, position]}>
+    <KeyboardStickyView
+      enabled={!isInModal}
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, position]}
+    >
       {/* The opposite theme makes it stand out from the cards under it. */}
       <ThemeContext value={isDark ? lightTheme : darkTheme}>
         <ToastBar key={toast.id} toast={toast} />
@@ -82,7 +87,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
     <Animated.View style={[styles.toast, { backgroundColor: colors.muted }, entranceStyle]}>
       <View accessible role="alert" style={styles.content}>
         <Icon {...TONE_ICONS[tone]} />
-        <Text variant="bodySmall" maxFontSizeMultiplier={1.6} style={styles.message}>
+        <Text variant="bodySmall" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.message}>
           {message}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,6 +20,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      aria-valuetext={role === 'tab' && Platform.OS === 'ios' ? 'tab' : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -29,17 +29,21 @@ export function Field({ label, error, hint, counter, style, children }: FieldPro
       {children}
       {message || counter ? (
         <View style={styles.footer}>
-          <Text
-            role={error ? 'alert' : undefined}
-            variant="caption"
-            color={messageColor}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          <Text variant="caption" color={messageColor}>
-            {counter}
-          </Text>
+          {message ? (
+            <Text
+              role={error ? 'alert' : undefined}
+              variant="caption"
+              color={messageColor}
+              style={styles.message}
+            >
+              {message}
+            </Text>
+          ) : null}
+          {counter ? (
+            <Text variant="caption" color={messageColor}>
+              {counter}
+            </Text>
+          ) : null}
         </View>
       ) : null}
     </View>
@@ -48,6 +52,6 @@ export function Field({ label, error, hint, counter, style, children }: FieldPro
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  footer: { flexDirection: 'row', gap: spacing.sm },
+  footer: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
   message: { flex: 1 },
 });

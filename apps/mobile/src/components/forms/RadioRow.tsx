@@ -30,9 +30,11 @@ export function RadioRow({ title, detail, isSelected, onPress }: RadioRowProps):
       <Text weight={isSelected ? 'semibold' : 'regular'} numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {detail}
-      </Text>
+      {detail ? (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

@@ -26,6 +26,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
           value={value}
           onValueChange={onChange}
           hitSlop={12}
+          ios_backgroundColor={colors.textSecondary}
           thumbColor={lightColors.surface}
           trackColor={{ false: colors.textSecondary, true: colors.primary }}
         />

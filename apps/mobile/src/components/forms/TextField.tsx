@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -10,8 +10,9 @@ import {
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { countCharacters } from '@/domain/text';
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { CONTROL_HEIGHT, spacing } from '@/theme/layout';
-import { typography } from '@/theme/typography';
+import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Field } from './Field';
@@ -53,11 +54,15 @@ export function TextField({
   isPassword = false,
   trailing,
   style,
+  ref,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { ref: inputRef, autoFocus: isFocusedOnMount } = useAutoFocus(autoFocus);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, [inputRef]);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const minHeight = SINGLE_LINE_HEIGHT + (minLineCount - 1) * typography.body.lineHeight;
@@ -72,10 +77,13 @@ export function TextField({
       <InputFrame isFocused={isFocused} isInvalid={Boolean(error)}>
         {icon && <Icon name={icon} size={18} color="textSecondary" style={styles.icon} />}
         <TextInput
+          ref={inputRef}
+          autoFocus={isFocusedOnMount}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={isPassword && !isPasswordShown}
           autoCapitalize={isPassword ? 'none' : undefined}
