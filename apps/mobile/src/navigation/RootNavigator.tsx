@@ -47,6 +47,9 @@ export function RootNavigator(): ReactElement {
           headerShown: false,
           cardStyle: styles.card,
           animation: isMotionReduced ? 'none' : undefined,
+          // Without an animation a detached screen gets `display: none`. Its FlashLists then measure
+          // rows of height 0, mount all of them and lose their scroll position.
+          detachPreviousScreen: false,
         }}
       >
         {isSignedIn ? (

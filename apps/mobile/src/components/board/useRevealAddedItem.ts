@@ -8,9 +8,6 @@ import type { ActionItem } from '@/types/api';
 
 import type { ColumnPager } from './useColumnPager';
 
-/** The board regains focus before the form has closed, and cannot scroll while it is detached. */
-const SCREEN_TRANSITION_MS = 300;
-
 /**
  * Scrolls to the end of To Do when the user comes back from adding an item. Returns the ref for
  * that column's list.
@@ -22,14 +19,11 @@ export function useRevealAddedItem(pager: ColumnPager): RefObject<FlashListRef<A
   const seen = useRef({ itemCount, isFocused });
 
   useEffect(() => {
-    const isAdded = isFocused && !seen.current.isFocused && itemCount > seen.current.itemCount;
-    seen.current = { isFocused, itemCount: isFocused ? itemCount : seen.current.itemCount };
-    if (!isAdded) return undefined;
-    const timer = setTimeout(() => {
+    if (isFocused && !seen.current.isFocused && itemCount > seen.current.itemCount) {
       pager.showColumn('todo');
       todoListRef.current?.scrollToEnd({ animated: false });
-    }, SCREEN_TRANSITION_MS);
-    return () => clearTimeout(timer);
+    }
+    seen.current = { isFocused, itemCount: isFocused ? itemCount : seen.current.itemCount };
   }, [isFocused, itemCount, pager]);
 
   return todoListRef;
