@@ -7,7 +7,7 @@ import type { ActionItemStatus } from '@/types/api';
 
 import { createActionItem, createUniqueEmail, getActionItem } from '../../dev/api/actionItems';
 import { getData, type ApiClient } from '../../dev/api/client';
-import { createReport } from '../../dev/api/reports';
+import { createReport, getReport } from '../../dev/api/reports';
 import { queryDatabase } from '../../dev/database';
 import { expect, test } from '../support/fixtures';
 import { createSignedInDevice } from './FaultyDevice';
@@ -182,4 +182,27 @@ test('a replayed idea that another device has deleted does not come back', async
   await device.worker.synchronize();
 
   expect(device.state.data.view.reports).toMatchObject([{ ideas: [] }]);
+});
+
+test('a participant whose color was taken meanwhile is saved with their ideas', async ({
+  backend,
+  account,
+}) => {
+  const { id: reportId } = await createReport(account.api);
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  const otherDevice = await createSignedInDevice(backend.apiUrl, account);
+  const person = { type: 'participant/create', reportId, color: '#DC2626' } as const;
+  const participantId = randomUUID();
+  const idea = { ideaId: randomUUID(), participantId, text: 'Mirror', sectionLabel: null };
+  await otherDevice.enqueueMutations({ ...person, participantId: randomUUID(), name: 'Ana' });
+
+  await device.enqueueMutations(
+    { ...person, participantId, name: 'Ben' },
+    { type: 'idea/create', reportId, ...idea },
+  );
+
+  expect(await getReport(account.api, reportId)).toMatchObject({
+    participants: [{ name: 'Ana' }, { name: 'Ben' }],
+    ideas: [{ participantId, text: 'Mirror' }],
+  });
 });

@@ -4,6 +4,7 @@ import { showToast } from '@/store/slices/toast';
 
 import type { Mutation } from './mutations';
 import { sendMutation } from './sendMutation';
+import { sendWithFreeColor } from './sendWithFreeColor';
 import { createUnsavedChange, type UnsavedChange } from './unsavedChange';
 import { buildRejectionMessage } from './unsavedChangeMessages';
 import type { UserSession } from './UserSession';
@@ -26,7 +27,10 @@ async function pushMutation(
   mutation: Mutation,
 ): Promise<UnsavedChange | null> {
   try {
-    const result = await sendMutation(session.client, mutation);
+    const result =
+      mutation.type === 'participant/create'
+        ? await sendWithFreeColor(session, mutation)
+        : await sendMutation(session.client, mutation);
     session.dispatch(acknowledgeMutation({ mutation, result }));
   } catch (error) {
     if (!isRejection(error) || session.isClosed) throw error;
