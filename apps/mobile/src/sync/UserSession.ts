@@ -5,6 +5,7 @@ import { getServerTimeMs } from '@/store/slices/clock';
 import { appendMutations, rejectMutation } from '@/store/slices/data';
 import type { RootState } from '@/store/types';
 
+import { indexById } from './collections';
 import { createTaskQueue } from './createTaskQueue';
 import { getEditTime } from './editTime';
 import type { Mutation, MutationInput } from './mutations';
@@ -57,10 +58,7 @@ export class UserSession {
         sequenceNumber: ++this.lastSequenceNumber,
         updatedAt: getEditTime(data.view, input, getServerTimeMs(clock)),
       }));
-      await this.storage.writeValues(
-        'mutations',
-        mutations.map((mutation) => [mutation.id, mutation]),
-      );
+      await this.storeMutations(mutations);
       this.dispatch(appendMutations(mutations));
     });
   }
@@ -81,6 +79,18 @@ export class UserSession {
       this.storedCache = { snapshot, cursors };
     } catch (error) {
       console.warn('Writing the cache failed', error);
+    }
+  }
+
+  private async storeMutations(mutations: Mutation[]): Promise<void> {
+    const mutationsById = indexById(mutations);
+    try {
+      await this.storage.writeValues('mutations', [...mutationsById]);
+    } catch (error) {
+      // iOS keeps the values of a failed write in memory and saves them with the next one. The user
+      // submits the text again, so the next launch would send it a second time.
+      await this.storage.removeValues('mutations', [...mutationsById.keys()]);
+      throw error;
     }
   }
 }

@@ -1,6 +1,8 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-export type ToastTone = 'info' | 'success' | 'error';
+import { endSession } from './session';
+
+type ToastTone = 'info' | 'success' | 'error';
 
 export interface ToastInput {
   message: string;
@@ -34,6 +36,10 @@ export const toastSlice = createSlice({
     dismissToast(state, action: PayloadAction<string>) {
       if (state.current?.id === action.payload) state.current = null;
     },
+  },
+  extraReducers: (builder) => {
+    // A toast can name the user's data, and its action would write as the next user.
+    builder.addCase(endSession, () => initialState);
   },
   selectors: {
     selectCurrentToast: (state) => state.current,

@@ -1,5 +1,6 @@
 import { selectActionItems, selectReports } from '@/store/selectors/entities';
 import { updatePreferences } from '@/store/slices/preferences';
+import { showToast } from '@/store/slices/toast';
 import { signOut } from '@/store/thunks/session';
 import { enqueueMutation, saveDraft } from '@/store/thunks/sync';
 import { buildActionItem, buildComment, buildIdea, buildReport } from '@/testing/factories';
@@ -78,6 +79,19 @@ it('resolves false and shows nothing but a toast if a mutation cannot be stored'
   expect(isStored).toBe(false);
   expect(selectActionItems(device.state)).toEqual([item]);
   expect(device.state.toast.current?.message).toMatch(/^Couldn’t save on this phone/);
+});
+
+it('does not send a mutation whose failed write left it in storage, as on iOS', async () => {
+  const { device } = await createSyncedDevice({ actionItems: [item] });
+  jest.spyOn(device.storage, 'multiSet').mockImplementationOnce(async (entries) => {
+    for (const [key, value] of entries) device.storage.values.set(key, value);
+    throw new Error('Failed to write manifest file');
+  });
+  await device.store.dispatch(enqueueMutation(buildRename('Renamed')));
+
+  await device.launch();
+
+  expect(device.state.data.mutations).toEqual([]);
 });
 
 it('still loads the queue when a cached value is too large to read', async () => {
@@ -161,6 +175,16 @@ it('removes the user’s data at an offline sign-out and ignores later writes', 
   expect((await device.storage.getAllKeys()).filter((key) => key.startsWith('v1/'))).toEqual([]);
   expect(await device.tokenStorage.getToken()).toBeNull();
   expect(device.state.preferences).toMatchObject({ theme: 'dark', readArticleIds: [] });
+});
+
+it('removes the toast at sign-out, because its text and its action are the user’s', async () => {
+  const { device } = await createSyncedDevice();
+  const action = { label: 'Undo', onPress: jest.fn() };
+  device.store.dispatch(showToast({ message: 'Deleted “Label the bins”', action }));
+
+  await device.store.dispatch(signOut());
+
+  expect(device.state.toast.current).toBeNull();
 });
 
 it('sends the token with the request that revokes it', async () => {
