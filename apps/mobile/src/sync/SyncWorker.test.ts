@@ -104,6 +104,17 @@ it('polls only the revisioned lists every 2 s while an email is about to leave',
   expect(countRequests(api, '/awards')).toBe(0);
 });
 
+it('returns to polling every 30 s while an email waits for a retry', async () => {
+  const assignments = [buildAssignment({ lastEmailStatus: 'queued' })];
+  const { api } = await createForegroundDevice({ actionItems: [buildActionItem({ assignments })] });
+  await jest.advanceTimersByTimeAsync(60_000);
+  api.requests.length = 0;
+
+  await jest.advanceTimersByTimeAsync(300_000);
+
+  expect(countRequests(api, '/action-items')).toBe(10);
+});
+
 it('polls every 2 s from the opening of a contribution link until it expires', async () => {
   const { api, device } = await createForegroundDevice();
   const expiresAt = new Date(Date.now() + 10_000).toISOString();

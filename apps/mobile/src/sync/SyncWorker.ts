@@ -2,12 +2,12 @@ import { ApiError, hasErrorCode } from '@/services/apiError';
 import type { HttpClient } from '@/services/httpClient';
 import { selectBlockedChange } from '@/store/selectors/sync';
 import { getServerTimeMs } from '@/store/slices/clock';
-import { recordConnectionFailure, recordServerError } from '@/store/slices/connection';
+import { recordConnectionFailure, recordWriteFailure } from '@/store/slices/connection';
 import { storeServerResult } from '@/store/slices/data';
 
 import { getRetryDelayMs } from './backoff';
 import { createTaskQueue } from './createTaskQueue';
-import { getPollIntervalMs, POLL_INTERVAL_MS } from './pollInterval';
+import { PollSchedule } from './PollSchedule';
 import { pullChanges, type PullScope } from './pullChanges';
 import { pushMutations } from './pushMutations';
 import type { ServerResult } from './serverResult';
@@ -20,6 +20,7 @@ export class SyncWorker {
   private readonly session: UserSession;
   private readonly onTokenExpired: () => void;
   private readonly runTask = createTaskQueue();
+  private readonly pollSchedule = new PollSchedule();
   private isStarted = false;
   private isForeground = true;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -27,7 +28,6 @@ export class SyncWorker {
   private requestedScope: PullScope | null = null;
   private failureCount = 0;
   private earliestRetryTimeMs = 0;
-  private lastFullPullTimeMs = 0;
 
   constructor(session: UserSession, onTokenExpired: () => void) {
     this.session = session;
@@ -115,7 +115,7 @@ export class SyncWorker {
   private async pullChanges(scope: PullScope): Promise<void> {
     if (this.session.isClosed) return;
     await pullChanges(this.session, scope);
-    if (scope === 'all') this.lastFullPullTimeMs = performance.now();
+    this.pollSchedule.recordPull(scope, this.session.getState().data.snapshot);
   }
 
   private async handleFailure(error: unknown): Promise<void> {
@@ -132,19 +132,25 @@ export class SyncWorker {
     this.scheduleCycle(Math.max(retryAfterMs, getRetryDelayMs(++this.failureCount)));
   }
 
-  private async recordFailure(error: ApiError): Promise<void> {
+  private async recordFailure({ status }: ApiError): Promise<void> {
     const hasQueue = this.session.getState().data.mutations.length > 0;
-    if (!error.isServerError || !hasQueue) return this.session.dispatch(recordConnectionFailure());
-    this.session.dispatch(recordServerError());
-    // The server may fail on this one write only, which must not freeze the data on screen.
-    await this.pullChanges('all').catch(() => this.session.dispatch(recordConnectionFailure()));
+    if (!hasQueue || status === null || status === 429) {
+      return this.session.dispatch(recordConnectionFailure());
+    }
+    // The server, or a firewall in front of it, may fail on this one write. A pull tells that from
+    // an outage, and keeps the data on screen current.
+    try {
+      await this.pullChanges('all');
+      this.session.dispatch(recordWriteFailure());
+    } catch {
+      this.session.dispatch(recordConnectionFailure());
+    }
   }
 
   private schedulePoll(): void {
     const { data, clock } = this.session.getState();
-    const delayMs = getPollIntervalMs(data.snapshot, getServerTimeMs(clock));
-    const isFullPullDue = performance.now() + delayMs >= this.lastFullPullTimeMs + POLL_INTERVAL_MS;
-    this.scheduleCycle(delayMs, isFullPullDue ? 'all' : 'revisions');
+    const { delayMs, scope } = this.pollSchedule.getNextPoll(data.snapshot, getServerTimeMs(clock));
+    this.scheduleCycle(delayMs, scope);
   }
 
   private scheduleCycle(delayMs: number, scope: PullScope = 'all'): void {

@@ -148,10 +148,12 @@ it('keeps a rejected mutation queued until its text can be stored', async () => 
   expect(device.state.data.mutations).toMatchObject([{ text: 'A' }]);
 });
 
-it('offers to skip a mutation after 10 server errors, then sends the rest', async () => {
+it.each([
+  ['server errors', buildErrorResponse(500, 'internal_error')],
+  ['refusals by a firewall', { status: 403, data: '<html>Blocked</html>' }],
+])('offers to skip a mutation after 10 %s, then sends the rest', async (_, response) => {
   const { api, device } = await createDevice();
-  api.handler = ({ url }) =>
-    url?.endsWith('/ideas') ? buildErrorResponse(500, 'internal_error') : undefined;
+  api.handler = ({ url }) => (url?.endsWith('/ideas') ? response : undefined);
   await device.enqueueMutations(buildIdeaInput('A'), move);
   while (api.queuedWrites.length < 9) await device.worker.synchronize();
   expect(selectBlockedChange(device.state)).toBeNull();
@@ -162,4 +164,15 @@ it('offers to skip a mutation after 10 server errors, then sends the rest', asyn
 
   expect(device.state.unsavedChanges).toMatchObject([{ text: 'A' }]);
   expect(device.state.data.mutations).toEqual([]);
+});
+
+it('does not offer to skip a mutation while every request fails', async () => {
+  const { api, device } = await createDevice();
+  api.handler = () => buildErrorResponse(503, 'database_unavailable');
+  await device.enqueueMutations(buildIdeaInput('A'));
+
+  while (api.queuedWrites.length < 10) await device.worker.synchronize();
+
+  expect(selectBlockedChange(device.state)).toBeNull();
+  expect(selectIsOffline(device.state)).toBe(true);
 });

@@ -5,7 +5,7 @@ import { createUnsavedChange, type UnsavedChange } from '@/sync/unsavedChange';
 
 import type { RootState } from '../types';
 
-const MAX_SERVER_ERROR_COUNT = 10;
+const MAX_WRITE_FAILURE_COUNT = 10;
 
 export type LoadStatus = 'loading' | 'failed' | 'loaded';
 
@@ -41,7 +41,7 @@ export function selectLoadStatus(state: RootState): LoadStatus {
 }
 
 export function selectIsQueueBlocked(state: RootState): boolean {
-  return state.connection.serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+  return state.connection.writeFailureCount >= MAX_WRITE_FAILURE_COUNT;
 }
 
 /** The first mutation of the queue, once the server has failed on it often enough to offer a skip. */

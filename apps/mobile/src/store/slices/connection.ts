@@ -6,11 +6,11 @@ import { endSession } from './session';
 interface ConnectionState {
   /** Whether the API failed to serve the latest request. */
   isOffline: boolean;
-  /** Consecutive 5xx responses to the first mutation of the queue. */
-  serverErrorCount: number;
+  /** How often the first mutation of the queue has failed while pulls succeeded. */
+  writeFailureCount: number;
 }
 
-const initialState: ConnectionState = { isOffline: false, serverErrorCount: 0 };
+const initialState: ConnectionState = { isOffline: false, writeFailureCount: 0 };
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -19,8 +19,8 @@ export const connectionSlice = createSlice({
     recordConnectionFailure(state) {
       state.isOffline = true;
     },
-    recordServerError(state) {
-      state.serverErrorCount += 1;
+    recordWriteFailure(state) {
+      state.writeFailureCount += 1;
     },
   },
   extraReducers: (builder) => {
@@ -32,4 +32,4 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { recordConnectionFailure, recordServerError } = connectionSlice.actions;
+export const { recordConnectionFailure, recordWriteFailure } = connectionSlice.actions;
