@@ -16,6 +16,7 @@ from teian.emails.models import EmailJob, EmailStatus
 from teian.emails.notifications import compose_job_email
 from teian.emails.queue import refresh_email_status
 from teian.emails.smtp import SEND_ERRORS, send_email
+from teian.errors import NotFoundError
 from teian.rate_limits.service import record_attempt
 from teian.settings import Settings
 from teian.sync.writes import begin_write
@@ -56,7 +57,11 @@ def lock_email_job(session: Session, job_id: UUID) -> EmailJob | None:
     )
     if owner_id is None:
         return None
-    write = begin_write(session, owner_id)
+    try:
+        write = begin_write(session, owner_id)
+    except NotFoundError:
+        # The account was deleted, with its jobs, while this call waited for the lock.
+        return None
     job = session.get(EmailJob, job_id, with_for_update=True)
     if job:
         job.action_item.revision = write.revision

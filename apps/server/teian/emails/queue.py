@@ -12,6 +12,12 @@ from teian.clock import get_current_time
 from teian.emails.models import EmailJob, EmailKind, EmailStatus
 
 
+def mark_email_queued(assignment: Assignment) -> None:
+    assignment.last_email_status = EmailStatus.QUEUED
+    assignment.failed_email_job_id = None
+    assignment.is_email_delayed = False
+
+
 def enqueue_assignee_emails(
     session: Session,
     action_item: ActionItem,
@@ -20,9 +26,7 @@ def enqueue_assignee_emails(
     comment: Comment | None = None,
 ) -> None:
     for assignment in assignments:
-        assignment.last_email_status = EmailStatus.QUEUED
-        assignment.failed_email_job_id = None
-        assignment.is_email_delayed = False
+        mark_email_queued(assignment)
         session.add(
             EmailJob(
                 action_item=action_item,
@@ -60,11 +64,16 @@ def enqueue_work_finished_email(
 
 
 def delete_queued_email_jobs(session: Session, action_item: ActionItem) -> None:
-    session.execute(
-        delete(EmailJob).where(
-            EmailJob.action_item_id == action_item.id, EmailJob.status == EmailStatus.QUEUED
-        )
+    """Mark each assignee who loses an email as queued, which a restore looks for."""
+    deleted_jobs = session.execute(
+        delete(EmailJob)
+        .where(EmailJob.action_item_id == action_item.id, EmailJob.status == EmailStatus.QUEUED)
+        .returning(EmailJob.assignment_id, EmailJob.kind)
     )
+    unsent_ids = {job.assignment_id for job in deleted_jobs if job.kind != EmailKind.WORK_FINISHED}
+    for assignment in action_item.assignments:
+        if assignment.id in unsent_ids:
+            mark_email_queued(assignment)
 
 
 def requeue_unsent_assignments(session: Session, action_item: ActionItem) -> None:

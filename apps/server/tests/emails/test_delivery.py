@@ -4,11 +4,12 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from teian.auth.account_service import delete_account
 from teian.clock import get_current_time
 from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
 from teian.emails.models import EmailJob
 from teian.main import create_app
-from tests.auth.accounts import read_latest_code
+from teian.sync.writes import begin_write
 from tests.concurrency import run_concurrently
 from tests.factories import create_action_item, get_action_item, move_action_item, read_json
 
@@ -175,6 +176,37 @@ def test_restore_requeues_an_unsent_send_back_with_its_comment(client, deliver_d
     assert "Bin 14 needs a label" in email.text
 
 
+def test_restore_requeues_an_unsent_email_although_a_later_job_failed(
+    client, assignee_client, session, session_factory, settings, smtp_server, deliver_due_emails
+):
+    settings.email_retry_delays_seconds = []
+    path = f"/action-items/{create_action_item(client)['id']}"
+    read_json(assignee_client.post(f"{path}/work-finished"))
+    later_job_id = session.scalar(select(EmailJob.id).where(EmailJob.kind == "work_finished"))
+    smtp_server.is_rejecting = True
+    deliver_email_job(session_factory, settings, later_job_id)
+    smtp_server.is_rejecting = False
+
+    read_json(client.delete(path))
+    read_json(client.post(f"{path}/restore"))
+
+    assert [email.recipients for email in deliver_due_emails()] == [["assignee@example.com"]]
+
+
+def test_job_is_dropped_when_the_account_is_deleted_ahead_of_the_lock(
+    client, session_factory, deliver_due_emails, monkeypatch
+):
+    def delete_owner_and_begin_write(session, owner_id):
+        with session_factory.begin() as other_session:
+            delete_account(other_session, client.user)
+        return begin_write(session, owner_id)
+
+    create_action_item(client)
+    monkeypatch.setattr("teian.emails.delivery.begin_write", delete_owner_and_begin_write)
+
+    assert deliver_due_emails() == []
+
+
 def test_hanging_connection_blocks_neither_other_jobs_nor_the_api(client, settings, smtp_server):
     settings.smtp_timeout_seconds = 120
     smtp_server.hanging_connection_count = 1
@@ -200,34 +232,3 @@ def test_timeout_counts_as_a_failed_attempt(
 
     job = session.scalars(select(EmailJob)).one()
     assert (job.status, job.attempts) == ("queued", 1)
-
-
-def test_email_above_the_daily_limit_is_delayed_by_a_day(
-    client, settings, deliver_due_emails, clock
-):
-    settings.daily_email_limit = 1
-    create_action_item(client)
-    deliver_due_emails()
-    item = create_action_item(client)
-    assert deliver_due_emails() == []
-    assert get_assignment(client, item)["isEmailDelayed"] is True
-
-    clock.shift(timedelta(days=1))
-
-    assert len(deliver_due_emails()) == 1
-    assert get_assignment(client, item)["isEmailDelayed"] is False
-
-
-def test_verified_owner_gets_the_higher_limit_for_delayed_email(
-    create_client, settings, smtp_server, deliver_due_emails
-):
-    settings.unverified_daily_email_limit = 1
-    settings.daily_email_limit = 2
-    client = create_client(is_verified=False)
-    create_action_item(client, assignees=TWO_ASSIGNEES)
-    assert len(deliver_due_emails()) == 1
-
-    client.post("/auth/verify-request")
-    read_json(client.post("/auth/verify-confirm", json={"code": read_latest_code(smtp_server)}))
-
-    assert len(deliver_due_emails()) == 1

@@ -22,11 +22,11 @@ def clock(time_machine):
 
 @pytest.fixture
 def deliver_reminders(deliver_due_emails):
-    def deliver():
+    def deliver_emails():
         emails = deliver_due_emails()
         return [email for email in emails if email.message["Subject"].startswith("Reminder")]
 
-    return deliver
+    return deliver_emails
 
 
 @pytest.fixture
@@ -34,14 +34,14 @@ def run_reminder_job(client, session_factory, clock, deliver_reminders):
     """Switch reminders on, and return a function that runs the job at the owner's local time."""
     read_json(client.patch("/account", json={"remindersEnabled": True}))
 
-    def run(local_time, time_zone="UTC", worker_count=1):
+    def run_job(local_time, time_zone="UTC", worker_count=1):
         read_json(client.patch("/account", json={"timeZone": time_zone}))
         instant = datetime.fromisoformat(local_time).replace(tzinfo=ZoneInfo(time_zone))
         clock.move_to(instant.timestamp())
         run_concurrently(enqueue_due_reminders, [session_factory] * worker_count)
         return deliver_reminders()
 
-    return run
+    return run_job
 
 
 def test_reminder_goes_only_to_unfinished_assignees(client, create_client, deliver_reminders):
