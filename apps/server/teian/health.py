@@ -13,6 +13,7 @@ class Health(ApiSchema):
     status: Literal["ok"]
 
 
+@router.head("/health", include_in_schema=False)
 @router.get("/health")
 def get_health(session: DatabaseSession) -> Health:
     session.execute(text("SELECT 1"))

@@ -14,6 +14,8 @@ LINE_BREAK = re.compile(r"\r\n|[\r\v\f\x85\u2028\u2029]")
 NO_BREAK_SPACE = re.compile(r"[\u00a0\u202f]")
 # Includes NUL, which PostgreSQL cannot store. Persian and emoji need U+200C and U+200D.
 INVISIBLE_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u200b\u2060\ufeff]")
+# Contact and mail apps put these around a copied address.
+DIRECTION_MARK = re.compile(r"[\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 VISIBLE_SPAN = re.compile(r"[^\s\u200c-\u200f](.*[^\s\u200c-\u200f])?", re.DOTALL)
 SUPPORTED_YEARS = range(1900, 3000)
 
@@ -45,7 +47,8 @@ def normalize_single_line_text(value: object) -> object:
 # Validation takes longer than a database query, and a team assigns the same few addresses.
 @lru_cache(maxsize=1024)
 def normalize_email_address(address: str) -> str:
-    return validate_email(address, check_deliverability=False).normalized.lower()
+    bare_address = DIRECTION_MARK.sub("", address).strip()
+    return validate_email(bare_address, check_deliverability=False).normalized.lower()
 
 
 def check_year(value: date) -> date:

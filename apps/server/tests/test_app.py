@@ -12,6 +12,10 @@ def test_health_returns_ok(anonymous_client):
     assert anonymous_client.get("/health").json() == {"status": "ok"}
 
 
+def test_health_answers_head(anonymous_client):
+    assert anonymous_client.head("/health").status_code == 200
+
+
 def test_unknown_path_returns_an_error_code(anonymous_client):
     assert read_error(anonymous_client.get("/unknown")) == (404, "not_found")
 

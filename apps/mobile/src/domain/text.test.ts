@@ -21,6 +21,10 @@ it('trims and lowercases an address', () => {
   expect(normalizeEmail(' Line.Lead@Example.com ')).toBe('line.lead@example.com');
 });
 
+it('removes the direction marks around a pasted address', () => {
+  expect(normalizeEmail('\u202Aqa@example.com\u202C')).toBe('qa@example.com');
+});
+
 it('counts code points after trimming', () => {
   expect(countCharacters(` ${'🔧'.repeat(120)} `)).toBe(120);
 });

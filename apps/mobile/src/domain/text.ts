@@ -4,6 +4,8 @@ const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 const INVISIBLE_CHARACTERS = /(?![\n\t])\p{Cc}|[\u200B\u2060\uFEFF]/gu;
 // UTF-8 cannot encode an unpaired surrogate. The group captures the pairs, which are kept.
 const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+// Contact and mail apps put these around a copied address.
+const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const OUTER_BLANKS = /^[\s\u200C-\u200F]+|[\s\u200C-\u200F]+$/g;
 
 /** Returns typed or pasted multi-line text in the form that is stored and sent. */
@@ -22,7 +24,7 @@ export function normalizeLine(text: string): string {
 }
 
 export function normalizeEmail(email: string): string {
-  return normalizeText(email).toLowerCase();
+  return normalizeText(email.replace(DIRECTION_MARKS, '')).toLowerCase();
 }
 
 /** Counts code points after normalization, as the server does. */

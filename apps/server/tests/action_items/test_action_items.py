@@ -65,6 +65,13 @@ def test_addresses_that_differ_in_case_or_whitespace_are_one_assignee(client, se
     assert list_email_recipients(session, "assigned") == ["line.lead@example.com"]
 
 
+@pytest.mark.parametrize("template", ["\u202a{}\u202c", "\u2068{}\u2069", "\u200e{}\u200e"])
+def test_direction_marks_around_a_pasted_address_are_removed(client, template):
+    item = create_action_item(client, assignees=[{"email": template.format("qa@example.com")}])
+
+    assert item["assignments"][0]["email"] == "qa@example.com"
+
+
 def test_assignee_limit_applies_after_duplicates_are_removed(client):
     item = create_action_item(client, assignees=build_assignees(*range(10), 0))
 
