@@ -110,7 +110,7 @@ def smtp_server(settings):
 def deliver_due_emails(session_factory, settings, smtp_server):
     """Return a function that runs one poll of a new worker and returns the emails that it sent."""
 
-    def deliver():
+    def deliver_emails():
         previous_count = len(smtp_server.emails)
         with session_factory.begin() as session:
             job_ids = claim_due_email_jobs(session, settings, limit=100)
@@ -118,14 +118,14 @@ def deliver_due_emails(session_factory, settings, smtp_server):
             deliver_email_job(session_factory, settings, job_id)
         return smtp_server.emails[previous_count:]
 
-    return deliver
+    return deliver_emails
 
 
 @pytest.fixture
 def create_client(app, settings, session_factory):
     """Return a function that creates a user and a client that is signed in as `client.user`."""
 
-    def create(email=None, *, is_verified=True, display_name="Dana Whitfield"):
+    def create_user_client(email=None, *, is_verified=True, display_name="Dana Whitfield"):
         user = User(
             email=email or f"{uuid4().hex}@example.com",
             password_hash="",
@@ -140,7 +140,7 @@ def create_client(app, settings, session_factory):
         client.user = user
         return client
 
-    return create
+    return create_user_client
 
 
 @pytest.fixture

@@ -20,10 +20,12 @@ def _environment(monkeypatch):
         monkeypatch.setenv(name, value)
 
 
-def test_defaults_encrypt_smtp_and_allow_no_origin():
-    settings = Settings()
+def test_smtp_is_encrypted_by_default():
+    assert Settings().smtp_security == "starttls"
 
-    assert (settings.smtp_security, settings.cors_origins) == ("starttls", [])
+
+def test_no_cors_origin_is_allowed_by_default():
+    assert Settings().cors_origins == []
 
 
 def test_email_retry_delays_default_to_1_5_and_15_minutes():

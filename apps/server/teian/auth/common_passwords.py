@@ -23,13 +23,13 @@ def is_common_password(password: str) -> bool:
     """Return whether `password` is a common stem plus a suffix, a key sequence or a repetition."""
     candidate = password.casefold()
     return (
-        _has_common_stem(candidate)
+        has_common_stem(candidate)
         or any(candidate in sequence or candidate in sequence[::-1] for sequence in KEY_SEQUENCES)
         or REPETITION_PATTERN.fullmatch(candidate) is not None
     )
 
 
-def _has_common_stem(candidate: str) -> bool:
+def has_common_stem(candidate: str) -> bool:
     return any(
         candidate.startswith(stem) and SUFFIX_PATTERN.fullmatch(candidate, len(stem))
         for stem in COMMON_STEMS

@@ -2,14 +2,13 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from teian.awards.service import record_quiz_score
-from teian.errors import ConflictError, ErrorCode
 from teian.quiz.models import QuizAttempt
 from teian.quiz.schemas import QuizAttemptCreate
 from teian.quiz.scoring import calculate_score
+from teian.sync.entities import is_already_created
 from teian.sync.writes import Write
 
 
@@ -23,19 +22,16 @@ def list_quiz_attempts(session: Session, user_id: UUID) -> Sequence[QuizAttempt]
 
 def create_quiz_attempt(write: Write, body: QuizAttemptCreate) -> QuizAttempt:
     """Attempts never change, so repeating one of the user's ids returns the stored attempt."""
-    write.session.execute(
-        insert(QuizAttempt)
-        .values(
-            id=body.id,
-            user_id=write.owner_id,
-            score=calculate_score(body.answers),
-            answers=body.answers,
-            taken_at=body.updated_at,
-        )
-        .on_conflict_do_nothing()
+    session = write.session
+    if is_already_created(session, QuizAttempt, body.id, user_id=write.owner_id):
+        return session.get_one(QuizAttempt, body.id)
+    attempt = QuizAttempt(
+        id=body.id,
+        user_id=write.owner_id,
+        score=calculate_score(body.answers),
+        answers=body.answers,
+        taken_at=body.updated_at,
     )
-    attempt = write.session.get_one(QuizAttempt, body.id)
-    if attempt.user_id != write.owner_id:
-        raise ConflictError(ErrorCode.DUPLICATE_ID, f"quiz attempt id={body.id} already exists")
-    record_quiz_score(write.session, write.owner_id, attempt.score)
+    session.add(attempt)
+    record_quiz_score(session, write.owner_id, attempt.score)
     return attempt

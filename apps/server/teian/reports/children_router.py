@@ -19,7 +19,7 @@ CHILD_IS_DELETED: dict[int | str, dict[str, Any]] = {
 router = APIRouter(prefix="/reports/{report_id}", tags=["reports"], responses=CHILD_IS_DELETED)
 
 
-def get_parent(write: Write, report_id: UUID) -> Report:
+def get_parent_report(write: Write, report_id: UUID) -> Report:
     """A deleted report still accepts what was typed offline, because it can be restored."""
     return service.get_report(write, report_id, include_deleted=True)
 
@@ -29,7 +29,7 @@ def add_participant(
     report_id: UUID, body: schemas.ParticipantCreate, write: OwnerWrite
 ) -> Response:
     if not write.is_replay:
-        participants.add_participant(write, get_parent(write, report_id), body)
+        participants.add_participant(write, get_parent_report(write, report_id), body)
     return build_child_response(write, SELECT_PARTICIPANT, report_id, body.id, HTTPStatus.CREATED)
 
 
@@ -38,7 +38,9 @@ def update_participant(
     report_id: UUID, participant_id: UUID, body: schemas.ParticipantUpdate, write: OwnerWrite
 ) -> Response:
     if not write.is_replay:
-        participants.update_participant(write, get_parent(write, report_id), participant_id, body)
+        participants.update_participant(
+            write, get_parent_report(write, report_id), participant_id, body
+        )
     return build_child_response(write, SELECT_PARTICIPANT, report_id, participant_id)
 
 
@@ -47,14 +49,14 @@ def delete_participant(
     report_id: UUID, participant_id: UUID, write: OwnerWrite, edit_time: QueryEditTime
 ) -> None:
     if not write.is_replay:
-        report = get_parent(write, report_id)
+        report = get_parent_report(write, report_id)
         participants.delete_participant(write, report, participant_id, edit_time)
 
 
 @router.post("/ideas", response_model=schemas.Idea, status_code=HTTPStatus.CREATED)
 def add_idea(report_id: UUID, body: schemas.IdeaCreate, write: OwnerWrite) -> Response:
     if not write.is_replay:
-        ideas.add_idea(write, get_parent(write, report_id), body)
+        ideas.add_idea(write, get_parent_report(write, report_id), body)
     return build_child_response(write, SELECT_IDEA, report_id, body.id, HTTPStatus.CREATED)
 
 
@@ -63,7 +65,7 @@ def update_idea(
     report_id: UUID, idea_id: UUID, body: schemas.IdeaUpdate, write: OwnerWrite
 ) -> Response:
     if not write.is_replay:
-        ideas.update_idea(write, get_parent(write, report_id), idea_id, body)
+        ideas.update_idea(write, get_parent_report(write, report_id), idea_id, body)
     return build_child_response(write, SELECT_IDEA, report_id, idea_id)
 
 
@@ -72,4 +74,4 @@ def delete_idea(
     report_id: UUID, idea_id: UUID, write: OwnerWrite, edit_time: QueryEditTime
 ) -> None:
     if not write.is_replay:
-        ideas.delete_idea(write, get_parent(write, report_id), idea_id, edit_time)
+        ideas.delete_idea(write, get_parent_report(write, report_id), idea_id, edit_time)

@@ -14,6 +14,11 @@ from teian.sync.writes import Write, record_edit
 REPORT_IDEAS = OrderedList(Idea, Idea.report_id == bindparam("report_id"))
 
 
+class ReportNeedsIdeaError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.REPORT_NEEDS_IDEA, "status=complete requires at least 1 idea")
+
+
 def find_idea(write: Write, report: Report, idea_id: UUID) -> Idea | None:
     idea = write.session.get(Idea, idea_id)
     return idea if idea and idea.report_id == report.id else None
@@ -76,7 +81,7 @@ def delete_idea(write: Write, report: Report, idea_id: UUID, edit_time: datetime
     if idea is None:
         return
     if report.status is ReportStatus.COMPLETE and count_ideas(write, report) == 1:
-        raise ConflictError(ErrorCode.REPORT_NEEDS_IDEA, "status=complete requires at least 1 idea")
+        raise ReportNeedsIdeaError
     record_edit(idea, edit_time)
     write.session.delete(idea)
     report.revision = write.revision

@@ -6,7 +6,6 @@ from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from teian.auth.models import User
 from teian.database import Base
 from teian.sync.models import SyncedEntity
 
@@ -44,8 +43,6 @@ class Idea(Base):
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 
-    participant: Mapped[Participant] = relationship()
-
 
 class Report(SyncedEntity):
     __tablename__ = "reports"
@@ -64,7 +61,6 @@ class Report(SyncedEntity):
     contribution_token: Mapped[str | None] = mapped_column(unique=True)
     contribution_expires_at: Mapped[datetime | None]
 
-    owner: Mapped[User] = relationship()
     participants: Mapped[list[Participant]] = relationship(
         order_by=Participant.created_revision, passive_deletes="all"
     )

@@ -22,7 +22,7 @@ def get_participant(write: Write, report: Report, participant_id: UUID) -> Parti
     return participant
 
 
-def check_color_is_free(report: Report, color: str) -> None:
+def check_color_is_unused(report: Report, color: str) -> None:
     if any(participant.color == color for participant in report.participants):
         raise ConflictError(ErrorCode.COLOR_TAKEN, f"color={color} is in use in this report")
 
@@ -35,7 +35,7 @@ def add_participant(write: Write, report: Report, body: ParticipantCreate) -> No
             ErrorCode.PARTICIPANT_LIMIT_REACHED,
             f"a report has at most {MAX_PARTICIPANTS} participants",
         )
-    check_color_is_free(report, body.color)
+    check_color_is_unused(report, body.color)
     report.participants.append(
         Participant(**body.model_dump(by_alias=False), created_revision=write.revision)
     )
@@ -47,7 +47,7 @@ def update_participant(
 ) -> None:
     participant = get_participant(write, report, participant_id)
     if body.color is not None and body.color != participant.color:
-        check_color_is_free(report, body.color)
+        check_color_is_unused(report, body.color)
     record_edit(participant, body.updated_at)
     copy_given_fields(participant, body, "name", "color")
     report.revision = write.revision

@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case, exists, select, update
+from sqlalchemy import case, update
 
 from teian.action_items.models import ActionItem
 from teian.awards.service import record_completed_report
-from teian.errors import ConflictError, ErrorCode
 from teian.links.service import close_contribution_link, revoke_report_links
+from teian.reports.ideas import ReportNeedsIdeaError, count_ideas
 from teian.reports.models import Idea, Report, ReportStatus
 from teian.reports.schemas import ReportCreate, ReportUpdate, SectionRename
 from teian.sync.entities import (
@@ -65,8 +65,8 @@ def complete_report(write: Write, report_id: UUID, edit_time: datetime) -> None:
     report = get_report(write, report_id)
     if report.status is ReportStatus.COMPLETE:
         return
-    if not write.session.scalar(select(exists().where(Idea.report_id == report.id))):
-        raise ConflictError(ErrorCode.REPORT_NEEDS_IDEA, "status=complete requires at least 1 idea")
+    if count_ideas(write, report) == 0:
+        raise ReportNeedsIdeaError
     edit_entity(write, report, edit_time)
     report.status = ReportStatus.COMPLETE
     close_contribution_link(report)

@@ -81,7 +81,7 @@ def begin_write(
         row = connection.execute(INCREMENT_REVISION_AND_RECORD_KEY, parameters).first()
         revision, is_replay = row or (None, False)
     if revision is None:
-        raise NotFoundError("user", owner_id)
+        raise NotFoundError("User", owner_id)
     return Write(session, owner_id, revision, is_replay)
 
 

@@ -104,3 +104,10 @@ def test_removing_the_assignee_who_finished_clears_the_flag(client, assignee_cli
     updated = read_json(client.patch(f"/action-items/{item['id']}", json=body))
 
     assert updated["workFinished"] is False
+
+
+def test_work_finished_returns_404_for_a_deleted_item(client, assignee_client):
+    item = create_action_item(client)
+    read_json(client.delete(f"/action-items/{item['id']}"))
+
+    assert read_error(post_work_finished(assignee_client, item)) == (404, "not_found")

@@ -33,11 +33,11 @@ def link_url(client, report):
 
 @pytest.fixture
 def submit_idea(anonymous_client, link_url, participant):
-    def submit(text, **fields):
+    def submit_form(text, **fields):
         form = {"form_id": generate_id(), "participant_id": participant["id"], "text": text}
         return anonymous_client.post(link_url, data={**form, **fields})
 
-    return submit
+    return submit_form
 
 
 def open_link(client, report):

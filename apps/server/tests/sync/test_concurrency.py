@@ -29,7 +29,7 @@ def post_concurrently(client, settings):
     app = create_app(settings)
     concurrent_client = TestClient(app, headers=client.headers)
 
-    def post(requests, headers=None):
+    def post_requests(requests, headers=None):
         def send_request(request):
             path, body = request
             return concurrent_client.post(path, json=body, headers=headers).status_code
@@ -37,7 +37,7 @@ def post_concurrently(client, settings):
         return sorted(run_concurrently(send_request, requests))
 
     with start_blocking_portal() as concurrent_client.portal:
-        yield post
+        yield post_requests
     app.state.engine.dispose()
 
 

@@ -9,16 +9,17 @@ from tests.factories import (
     read_error,
     read_json,
 )
+from tests.sync.request_sequence import build_requests
 
 
-def pull(client, path, **parameters):
+def pull_page(client, path, **parameters):
     return read_json(client.get(path, params=parameters))
 
 
 def pull_all_pages(client, path, first_page, **parameters):
     pages = [first_page]
     while page_token := pages[-1]["nextPageToken"]:
-        pages.append(pull(client, path, pageToken=page_token, **parameters))
+        pages.append(pull_page(client, path, pageToken=page_token, **parameters))
     return [item for page in pages for item in page["items"]]
 
 
@@ -33,32 +34,48 @@ def test_new_account_pulls_nothing_of_other_users(client, create_client, path):
     create_report(other_client)
     create_action_item(other_client)
 
-    assert pull(client, path) == {"revision": 0, "nextPageToken": None, "items": []}
+    assert pull_page(client, path) == {"revision": 0, "nextPageToken": None, "items": []}
 
 
 def test_pull_returns_only_what_changed_since_the_revision(client):
     changed_report, _ = create_report(client), create_report(client)
     participant = add_participant(client, changed_report)
-    revision = pull(client, "/reports")["revision"]
+    revision = pull_page(client, "/reports")["revision"]
     idea = add_idea(client, participant)
 
-    [report] = pull(client, "/reports", sinceRevision=revision)["items"]
+    [report] = pull_page(client, "/reports", sinceRevision=revision)["items"]
 
     assert (report["id"], report["ideas"]) == (changed_report["id"], [idea])
 
 
+@pytest.mark.parametrize("list_path", ["/reports", "/action-items"])
+def test_incremental_pulls_equal_a_full_pull_after_every_request(client, session, list_path):
+    entities, revision = {}, 0
+
+    for method, path, body in build_requests(client, session, row_count=1):
+        assert client.request(method, path, json=body).is_success
+        page = pull_page(client, list_path, sinceRevision=revision)
+        entities |= {entity["id"]: entity for entity in page["items"]}
+        revision = page["revision"]
+
+        expected_entities = {item["id"]: item for item in pull_page(client, list_path)["items"]}
+        assert entities == expected_entities, f"{method} {path}"
+
+
 def test_pull_from_the_latest_revision_is_empty(client):
     create_action_item(client)
-    revision = pull(client, "/action-items")["revision"]
+    revision = pull_page(client, "/action-items")["revision"]
 
-    assert pull(client, "/action-items", sinceRevision=revision)["items"] == []
+    assert pull_page(client, "/action-items", sinceRevision=revision)["items"] == []
 
 
 def test_pull_returns_a_deleted_entity_whole(client):
     item = create_action_item(client)
     deleted_item = read_json(client.delete(f"/action-items/{item['id']}"))
 
-    assert pull(client, "/action-items", sinceRevision=item["revision"])["items"] == [deleted_item]
+    assert pull_page(client, "/action-items", sinceRevision=item["revision"])["items"] == [
+        deleted_item
+    ]
 
 
 @pytest.mark.usefixtures("_small_pages")
@@ -67,7 +84,7 @@ def test_pages_cover_entities_that_share_a_revision(client):
     item_ids = [create_action_item(client, reportId=report["id"])["id"] for _ in range(5)]
     read_json(client.delete(f"/reports/{report['id']}"))
 
-    items = pull_all_pages(client, "/action-items", pull(client, "/action-items"))
+    items = pull_all_pages(client, "/action-items", pull_page(client, "/action-items"))
 
     assert [item["id"] for item in items] == sorted(item_ids)
 
@@ -75,7 +92,7 @@ def test_pages_cover_entities_that_share_a_revision(client):
 @pytest.mark.usefixtures("_small_pages")
 def test_entity_that_changes_between_pages_appears_again(client):
     first_item, *_ = [create_action_item(client) for _ in range(3)]
-    first_page = pull(client, "/action-items")
+    first_page = pull_page(client, "/action-items")
     read_json(client.patch(f"/action-items/{first_item['id']}", json={"title": "Renamed"}))
 
     items = pull_all_pages(client, "/action-items", first_page)
