@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/navigation/routes';
 import { selectActionItems } from '@/store/selectors/entities';
@@ -68,10 +68,10 @@ it('suggests an earlier assignee with their name', async () => {
 });
 
 it('restores typed text when the form mounts again', async () => {
-  const { store, unmount } = renderForm();
+  const { store } = renderForm();
   await typeText('Title', 'Label the b');
   await typeText('Assignees', 'qa@example.com,');
-  unmount();
+  await act(async () => screen.unmount());
 
   renderForm(store);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildActionItem } from '@/testing/factories';
@@ -25,6 +25,8 @@ async function renderWithComments(
   // Enough attempts for a server error to block the queue.
   for (let attempt = 0; attempt < 10; attempt++) await device.worker.synchronize();
   renderScreen('UnsavedChanges', UnsavedChangesScreen, { store: device.store });
+  // FlashList finishes loading in the frame after it mounts.
+  await act(() => new Promise(requestAnimationFrame));
   return device;
 }
 
