@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/common/Icon';
+import { AwardsScreen } from '@/screens/awards/AwardsScreen';
+import { BoardScreen } from '@/screens/board/BoardScreen';
+import { LearnScreen } from '@/screens/learn/LearnScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { TAB_BAR_HEIGHT } from '@/theme/layout';
 import { fontFamilies } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { Tab } from './navigators';
 import type { HomeTabParamList } from './routes';
-import { awardsTab } from './screens/awards';
-import { boardTab } from './screens/board';
-import { learnTab } from './screens/learn';
-import { profileTab } from './screens/profile';
-import { reportsTab } from './screens/reports';
 
 const TAB_ICONS = {
   Reports: 'bulb',
@@ -41,11 +41,11 @@ export function HomeTabs(): ReactElement {
         },
       })}
     >
-      {reportsTab}
-      {boardTab}
-      {learnTab}
-      {awardsTab}
-      {profileTab}
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+      <Tab.Screen name="Board" component={BoardScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
+      <Tab.Screen name="Awards" component={AwardsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

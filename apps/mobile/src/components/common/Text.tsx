@@ -15,7 +15,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({
