@@ -2,12 +2,18 @@ import { useRef, useState } from 'react';
 
 import { useDraft, useDraftStore } from './useDraft';
 
+interface Submission<Value> {
+  parse: (text: string) => Value;
+  getError: (value: Value) => string | undefined;
+  save: (value: Value) => Promise<boolean>;
+}
+
 export interface EntryDraft {
   text: string;
   error: string | undefined;
   changeText: (text: string) => void;
-  /** Shows `validationError`, or runs `save` and removes the text once it is persisted. */
-  submit: (validationError: string | undefined, save: () => Promise<boolean>) => Promise<void>;
+  /** Shows the validation error, or saves the text and removes it once it is persisted. */
+  submit: <Value>(submission: Submission<Value>) => Promise<void>;
 }
 
 /** The state of a field that adds one entry after another to a list. */
@@ -24,16 +30,22 @@ export function useEntryDraft(draftKey: string): EntryDraft {
       setText(nextText);
       setError(undefined);
     },
-    submit: async (validationError, save) => {
+    submit: async ({ parse, getError, save }) => {
       if (isSavingRef.current) return;
+      // iOS applies an autocorrection and submits in one batch, so the rendered text can be stale.
+      const submittedText = draftStore.getDraft(draftKey);
+      const value = parse(submittedText);
+      const validationError = getError(value);
       setError(validationError);
       if (validationError !== undefined) return;
       isSavingRef.current = true;
-      const isSaved = await save();
+      const isSaved = await save(value);
       isSavingRef.current = false;
       // Whatever was typed during the save starts the next entry.
       const latestText = draftStore.getDraft(draftKey);
-      if (isSaved && latestText.startsWith(text)) setText(latestText.slice(text.length));
+      if (isSaved && latestText.startsWith(submittedText)) {
+        setText(latestText.slice(submittedText.length));
+      }
     },
   };
 }

@@ -129,6 +129,18 @@ describe('add bar', () => {
     expect(getReport()?.ideas).toHaveLength(1);
   });
 
+  it('saves an autocorrection that arrives in one batch with Return', async () => {
+    const { getReport } = renderEditor();
+    enterText('New idea', 'Oil teh');
+    const { onChangeText, onSubmitEditing } = screen.getByLabelText('New idea').props;
+    await act(async () => {
+      onChangeText('Oil the');
+      onSubmitEditing();
+    });
+    expect(getReport()?.ideas).toMatchObject([{ text: 'Oil the' }]);
+    expect(screen.getByLabelText('New idea')).toHaveDisplayValue('');
+  });
+
   it('keeps text that is typed during the save', async () => {
     renderEditor();
     enterText('New idea', 'Oil');

@@ -34,10 +34,11 @@ export function AddPeopleCard({ report }: { report: Report }): ReactElement {
   const [isCopySheetVisible, setIsCopySheetVisible] = useState(false);
 
   function addTypedNames(): void {
-    const names = parseNames(draft.text);
-    void draft.submit(getAddParticipantsError(report, names), () =>
-      addParticipants(names.map((name) => ({ name }))),
-    );
+    void draft.submit({
+      parse: parseNames,
+      getError: (names) => getAddParticipantsError(report, names),
+      save: (names) => addParticipants(names.map((name) => ({ name }))),
+    });
   }
 
   if (report.participants.length >= MAX_PARTICIPANT_COUNT) {

@@ -39,13 +39,17 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
   const sectionLabel = sections.includes(draftSectionLabel) ? draftSectionLabel : null;
   const listItems = parseListItems(draft.text);
 
-  const submitIdeas = (texts: string[]): void => {
-    void draft.submit(getAddIdeasError(report, texts), async () => {
-      const isSaved = await addIdeas(
-        texts.map((text) => ({ participantId: participant.id, text, sectionLabel })),
-      );
-      if (isSaved) onAdded();
-      return isSaved;
+  const submitIdeas = (parse: (text: string) => string[]): void => {
+    void draft.submit({
+      parse,
+      getError: (texts) => getAddIdeasError(report, texts),
+      save: async (texts) => {
+        const isSaved = await addIdeas(
+          texts.map((text) => ({ participantId: participant.id, text, sectionLabel })),
+        );
+        if (isSaved) onAdded();
+        return isSaved;
+      },
     });
   };
   const selectSection = (label: string | null): void => {
@@ -71,7 +75,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
           label={`Add as ${listItems.length} ideas, one per line`}
           icon="list"
           variant="secondary"
-          onPress={() => submitIdeas(listItems)}
+          onPress={() => submitIdeas(parseListItems)}
         />
       )}
       <EntryField
@@ -81,7 +85,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
         characterLimit={listItems.length > 1 ? undefined : TEXT_RULES.idea.maxLength}
         multiline
         draft={draft}
-        onAdd={() => submitIdeas([normalizeText(draft.text)])}
+        onAdd={() => submitIdeas((text) => [normalizeText(text)])}
         trailing={
           sectionLabel === null ? (
             sections.length > 0 && (

@@ -23,10 +23,11 @@ export function SectionsCard({ report }: { report: Report }): ReactElement {
   const [editedLabel, setEditedLabel] = useState<string>();
 
   function addSection(): void {
-    const label = normalizeLine(draft.text);
-    void draft.submit(getSectionLabelError(sections, label), () =>
-      updateReport({ sections: [...sections, label] }),
-    );
+    void draft.submit({
+      parse: normalizeLine,
+      getError: (label) => getSectionLabelError(sections, label),
+      save: (label) => updateReport({ sections: [...sections, label] }),
+    });
   }
 
   return (
