@@ -1,12 +1,16 @@
 import getPort from 'get-port';
+import type { ChildProcess } from 'node:child_process';
 
 import { startApiServer } from './apiServer';
 import { stopProcess, type Command } from './processes';
 import type { Inbox } from './smtp/Inbox';
 import { startStandIns } from './standIns';
 
-interface BackendOptions extends Pick<Command, 'stdio'> {
+export interface BackendOptions extends Pick<Command, 'stdio'> {
   previewOrigins?: string[];
+  /** Server settings that override the defaults. */
+  environment?: Record<string, string>;
+  uvicornArgs?: string[];
 }
 
 export interface Backend {
@@ -14,6 +18,7 @@ export interface Backend {
   databaseUrl: string;
   inbox: Inbox;
   standInUrl: string;
+  getApiProcess: () => ChildProcess;
   restartApi: () => Promise<void>;
   stop: () => Promise<void>;
 }
@@ -21,7 +26,7 @@ export interface Backend {
 /** Starts the API and the stand-ins on free ports, with email retries that do not wait. */
 export async function startTemporaryBackend(
   databaseUrl: string,
-  { previewOrigins = [], stdio }: BackendOptions,
+  { previewOrigins = [], environment: overrides, uvicornArgs, stdio }: BackendOptions,
 ): Promise<Backend> {
   const standIns = await startStandIns({ smtpPort: 0, httpPort: 0, previewOrigins });
   const port = await getPort();
@@ -32,17 +37,19 @@ export async function startTemporaryBackend(
     CORS_ORIGINS: previewOrigins.join(','),
     SMTP_PORT: String(standIns.smtpPort),
     EMAIL_RETRY_DELAYS_SECONDS: '0,0,0',
+    ...overrides,
   };
-  let apiProcess = await startApiServer({ port, environment, stdio });
+  let apiProcess = await startApiServer({ port, environment, uvicornArgs, stdio });
 
   return {
     apiUrl,
     databaseUrl,
     inbox: standIns.inbox,
     standInUrl: standIns.url,
+    getApiProcess: () => apiProcess,
     async restartApi() {
       await stopProcess(apiProcess);
-      apiProcess = await startApiServer({ port, environment, stdio });
+      apiProcess = await startApiServer({ port, environment, uvicornArgs, stdio });
     },
     async stop() {
       await stopProcess(apiProcess);
