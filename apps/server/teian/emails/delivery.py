@@ -2,10 +2,12 @@
 
 import logging
 from datetime import timedelta
+from time import sleep
 from uuid import UUID
 
-from sqlalchemy import select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session, joinedload
 
 from teian.action_items.models import ActionItem
 from teian.auth.models import User
@@ -19,7 +21,7 @@ from teian.emails.smtp import SEND_ERRORS, send_email
 from teian.errors import NotFoundError
 from teian.rate_limits.service import record_attempt
 from teian.settings import Settings
-from teian.sync.writes import begin_write
+from teian.sync.writes import Write, begin_write
 
 logger = logging.getLogger(__name__)
 
@@ -27,6 +29,20 @@ logger = logging.getLogger(__name__)
 MAX_SMTP_ROUND_TRIPS = 15
 MAX_ERROR_LENGTH = 500
 DAILY_LIMIT_WINDOW = timedelta(days=1)
+# Long enough for a restart of PostgreSQL.
+RECORD_RETRY_DELAYS_SECONDS = (1, 2, 4, 8, 15)
+
+IS_REQUESTED_JOB = EmailJob.id == bindparam("job_id")
+SELECT_JOB_OWNER_ID = select(ActionItem.owner_id).join(EmailJob).where(IS_REQUESTED_JOB)
+SELECT_JOB_FOR_UPDATE = (
+    select(EmailJob)
+    .where(IS_REQUESTED_JOB)
+    .options(
+        joinedload(EmailJob.action_item).joinedload(ActionItem.owner),
+        joinedload(EmailJob.assignment),
+    )
+    .with_for_update(of=EmailJob)
+)
 
 
 def claim_due_email_jobs(session: Session, settings: Settings, limit: int) -> list[UUID]:
@@ -50,11 +66,10 @@ def claim_due_email_jobs(session: Session, settings: Settings, limit: int) -> li
     return list(session.scalars(claim))
 
 
-def lock_email_job(session: Session, job_id: UUID) -> EmailJob | None:
-    """Lock the job's owner and advance its item's revision. None means that it was deleted."""
-    owner_id = session.scalar(
-        select(ActionItem.owner_id).join(EmailJob).where(EmailJob.id == job_id)
-    )
+def lock_email_job(session: Session, job_id: UUID) -> tuple[Write, EmailJob] | None:
+    """Lock the job's owner, then the job. None means that it was deleted."""
+    parameters = {"job_id": job_id}
+    owner_id = session.scalar(SELECT_JOB_OWNER_ID, parameters)
     if owner_id is None:
         return None
     try:
@@ -62,10 +77,14 @@ def lock_email_job(session: Session, job_id: UUID) -> EmailJob | None:
     except NotFoundError:
         # The account was deleted, with its jobs, while this call waited for the lock.
         return None
-    job = session.get(EmailJob, job_id, with_for_update=True)
-    if job:
-        job.action_item.revision = write.revision
-    return job
+    job = session.scalar(SELECT_JOB_FOR_UPDATE, parameters)
+    return (write, job) if job else None
+
+
+def publish_email_status(write: Write, job: EmailJob) -> None:
+    """Make the state of `job` part of the next pull."""
+    refresh_email_status(write.session, job.assignment)
+    job.action_item.revision = write.revision
 
 
 def consume_daily_limit(session: Session, settings: Settings, owner: User) -> timedelta | None:
@@ -77,15 +96,18 @@ def consume_daily_limit(session: Session, settings: Settings, owner: User) -> ti
 
 def prepare_email(session: Session, settings: Settings, job_id: UUID) -> OutgoingEmail | None:
     """Return the email to send, or None if the job was deleted or exceeds the daily limit."""
-    job = lock_email_job(session, job_id)
-    if job is None or job.status != EmailStatus.QUEUED:
+    lock = lock_email_job(session, job_id)
+    if lock is None:
+        return None
+    write, job = lock
+    if job.status != EmailStatus.QUEUED:
         return None
     if job.attempts == 0:
         delay = consume_daily_limit(session, settings, job.action_item.owner)
         if delay is not None:
             job.is_delayed = True
             job.next_attempt_at = get_current_time() + delay
-            refresh_email_status(session, job.assignment)
+            publish_email_status(write, job)
             return None
     return compose_job_email(settings, job)
 
@@ -93,9 +115,10 @@ def prepare_email(session: Session, settings: Settings, job_id: UUID) -> Outgoin
 def record_result(
     session: Session, settings: Settings, job_id: UUID, error: Exception | None
 ) -> None:
-    job = lock_email_job(session, job_id)
-    if job is None:
+    lock = lock_email_job(session, job_id)
+    if lock is None:
         return
+    write, job = lock
     now = get_current_time()
     retry_delays = settings.email_retry_delays_seconds
     job.attempts += 1
@@ -107,7 +130,22 @@ def record_result(
         job.next_attempt_at = now + timedelta(seconds=retry_delays[job.attempts - 1])
     else:
         job.status = EmailStatus.FAILED
-    refresh_email_status(session, job.assignment)
+    publish_email_status(write, job)
+
+
+def record_result_with_retries(
+    session_factory: SessionFactory, settings: Settings, job_id: UUID, error: Exception | None
+) -> None:
+    """Wait out a database outage, because a message whose result is lost is sent again."""
+    for delay_seconds in (*RECORD_RETRY_DELAYS_SECONDS, None):
+        try:
+            with session_factory.begin() as session:
+                record_result(session, settings, job_id, error)
+            return
+        except OperationalError:
+            if delay_seconds is None:
+                raise
+            sleep(delay_seconds)
 
 
 def deliver_email_job(session_factory: SessionFactory, settings: Settings, job_id: UUID) -> None:
@@ -121,5 +159,4 @@ def deliver_email_job(session_factory: SessionFactory, settings: Settings, job_i
     except SEND_ERRORS as error:
         logger.warning("Email attempt failed: job_id=%s error=%s", job_id, type(error).__name__)
         send_error = error
-    with session_factory.begin() as session:
-        record_result(session, settings, job_id, send_error)
+    record_result_with_retries(session_factory, settings, job_id, send_error)

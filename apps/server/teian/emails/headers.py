@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from email.header import Header
 from email.policy import Policy
+from functools import lru_cache
 
 from email_validator import validate_email
 
@@ -38,6 +39,8 @@ def build_address_header(name: str, address: str) -> EncodedHeader:
     return EncodedHeader(name, encode_address(address))
 
 
+# Each message encodes three addresses, and validation is slow.
+@lru_cache(maxsize=1024)
 def encode_address(address: str) -> str:
     """Return `address` with an IDNA domain, which needs no SMTPUTF8 support from the server."""
     validated = validate_email(address, check_deliverability=False)

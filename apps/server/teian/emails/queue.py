@@ -3,13 +3,24 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import bindparam, delete, or_, select, update
 from sqlalchemy.orm import Session
 
 from teian.action_items.models import ActionItem, Assignment, Comment
 from teian.action_items.send_back import find_send_back_comment
 from teian.clock import get_current_time
 from teian.emails.models import EmailJob, EmailKind, EmailStatus
+
+# A work_finished job is addressed to the owner, so it counts only once it needs a resend.
+SELECT_NEWEST_JOB = (
+    select(EmailJob)
+    .where(
+        EmailJob.assignment_id == bindparam("assignment_id"),
+        or_(EmailJob.kind != EmailKind.WORK_FINISHED, EmailJob.status == EmailStatus.FAILED),
+    )
+    .order_by(EmailJob.created_at.desc())
+    .limit(1)
+)
 
 
 def mark_email_queued(assignment: Assignment) -> None:
@@ -111,19 +122,8 @@ def release_delayed_email_jobs(session: Session, owner_id: UUID) -> None:
 
 
 def refresh_email_status(session: Session, assignment: Assignment) -> None:
-    """Copy the state of the newest job to `assignment`.
-
-    A work_finished job is addressed to the owner, so it counts only once it needs a resend.
-    """
-    job = session.scalars(
-        select(EmailJob)
-        .where(
-            EmailJob.assignment_id == assignment.id,
-            or_(EmailJob.kind != EmailKind.WORK_FINISHED, EmailJob.status == EmailStatus.FAILED),
-        )
-        .order_by(EmailJob.created_at.desc())
-        .limit(1)
-    ).one()
+    """Copy the state of the newest job to `assignment`."""
+    job = session.scalars(SELECT_NEWEST_JOB, {"assignment_id": assignment.id}).one()
     assignment.last_email_status = job.status
     assignment.last_email_at = job.sent_at
     assignment.failed_email_job_id = job.id if job.status == EmailStatus.FAILED else None

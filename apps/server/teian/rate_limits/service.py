@@ -3,7 +3,7 @@ import math
 from datetime import timedelta
 from http import HTTPStatus
 
-from sqlalchemy import case, delete, select
+from sqlalchemy import bindparam, case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,6 +11,22 @@ from teian.clock import get_current_time
 from teian.database import SessionFactory
 from teian.errors import ApiError, ErrorCode
 from teian.rate_limits.models import RateLimitCounter
+
+IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+COUNT_ATTEMPT = (
+    insert(RateLimitCounter)
+    .values(key_digest=bindparam("digest"), attempt_count=1, expires_at=WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_digest],
+        set_={
+            "attempt_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.attempt_count + 1),
+            "expires_at": case((IS_EXPIRED, WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+        where=IS_EXPIRED | (RateLimitCounter.attempt_count < bindparam("attempt_limit")),
+    )
+    .returning(RateLimitCounter.attempt_count)
+)
 
 
 class RateLimitError(ApiError):
@@ -35,19 +51,9 @@ def record_attempt(session: Session, key: str, limit: int, window: timedelta) ->
     """
     now = get_current_time()
     key_digest = hash_key(key)
-    is_expired = RateLimitCounter.expires_at <= now
-    attempt_count = session.scalar(
-        insert(RateLimitCounter)
-        .values(key_digest=key_digest, attempt_count=1, expires_at=now + window)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_digest],
-            set_={
-                "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
-                "expires_at": case((is_expired, now + window), else_=RateLimitCounter.expires_at),
-            },
-            where=is_expired | (RateLimitCounter.attempt_count < limit),
-        )
-        .returning(RateLimitCounter.attempt_count)
+    attempt_count = session.connection().scalar(
+        COUNT_ATTEMPT,
+        {"digest": key_digest, "now": now, "window_end": now + window, "attempt_limit": limit},
     )
     if attempt_count is not None:
         return None

@@ -1,10 +1,19 @@
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
 import pytest
 from sqlalchemy import make_url
 
+from teian.emails import delivery
+from teian.emails.worker import EmailDispatcher
 from tests.conftest import execute_on_server
-from tests.factories import build_report_body, create_report, read_error, read_json
+from tests.factories import (
+    build_report_body,
+    create_action_item,
+    create_report,
+    get_action_item,
+    read_error,
+    read_json,
+)
 
 
 @contextmanager
@@ -53,3 +62,29 @@ def test_first_request_after_a_restart_succeeds(client, database_url):
         pass
 
     assert client.get("/reports").status_code == 200
+
+
+def test_email_that_is_accepted_as_an_outage_begins_is_recorded_as_sent(
+    client, database_url, deliver_due_emails, monkeypatch
+):
+    item = create_action_item(client)
+
+    with ExitStack() as outage:
+        monkeypatch.setattr(
+            delivery,
+            "send_email",
+            lambda *_: outage.enter_context(disconnect_database(database_url)),
+        )
+        monkeypatch.setattr(delivery, "sleep", lambda _seconds: outage.close())
+        deliver_due_emails()
+
+    assert get_action_item(client, item)["assignments"][0]["lastEmailStatus"] == "sent"
+
+
+def test_email_poll_logs_one_warning_during_an_outage(
+    database_url, session_factory, settings, caplog
+):
+    with disconnect_database(database_url):
+        EmailDispatcher(session_factory, settings).dispatch_due_jobs()
+
+    assert [record.levelname for record in caplog.records] == ["WARNING"]
