@@ -19,6 +19,7 @@ from teian.sync import pulls
 from teian.sync.schemas import PullQuery
 from teian.sync.serialization import (
     build_json_response,
+    fetch_json_rows,
     join_json_array,
     nest_rows,
     select_fields,
@@ -98,5 +99,5 @@ def build_assigned_item_response(session: Session, email: str, action_item_id: U
 
 
 def build_assigned_items_response(session: Session, email: str) -> Response:
-    items = session.scalars(SELECT_ASSIGNED_ITEMS, {"email": email}).all()
+    items = fetch_json_rows(session, SELECT_ASSIGNED_ITEMS, {"email": email})
     return build_json_response(join_json_array(items))

@@ -16,7 +16,6 @@ from teian.sync.schemas import PullQuery
 from teian.sync.serialization import build_json_response, nest_rows, select_fields, select_json
 from teian.sync.writes import Write
 
-# A report can reach 1 MB.
 PAGE_SIZE = 20
 
 PARTICIPANT_FIELDS = select_fields(schemas.Participant, Participant)

@@ -1,6 +1,7 @@
 """Pages of the entities that changed since a revision, in (revision, id) order."""
 
 import json
+from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
@@ -13,9 +14,16 @@ from teian.auth.models import User
 from teian.errors import ApiError, ErrorCode
 from teian.sync.models import SyncedEntity
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import build_json_response, join_json_array, select_json
+from teian.sync.serialization import (
+    build_json_response,
+    fetch_json_rows,
+    join_json_array,
+    select_json,
+)
 
 MAX_UUID = UUID(int=2**128 - 1)
+# A phone must download a page within the app's timeout, and one report can exceed 1 MB.
+MAX_PAGE_BYTES = 1_500_000
 
 
 def select_page(fields: Select[Any], model: type[SyncedEntity]) -> Select[str]:
@@ -47,7 +55,19 @@ def parse_page_start(query: PullQuery) -> tuple[int, UUID]:
     return int(revision), UUID(entity_id)
 
 
-def build_page_token(last_entity_json: str) -> str:
+def take_page(rows: Iterator[bytes], page_size: int) -> list[bytes]:
+    """Consume `page_size` rows, or fewer once they have reached MAX_PAGE_BYTES."""
+    entities = []
+    byte_count = 0
+    for entity in rows:
+        entities.append(entity)
+        byte_count += len(entity)
+        if len(entities) == page_size or byte_count >= MAX_PAGE_BYTES:
+            break
+    return entities
+
+
+def build_page_token(last_entity_json: bytes) -> str:
     entity = json.loads(last_entity_json)
     return f"{entity['revision']}-{UUID(entity['id']).hex}"
 
@@ -74,9 +94,9 @@ def build_page_response(
         "page_size": page_size + 1,
         **field_parameters,
     }
-    rows = session.scalars(statement, parameters).all()
-    entities = rows[:page_size]
-    next_page_token = build_page_token(entities[-1]) if len(rows) > page_size else None
+    rows = fetch_json_rows(session, statement, parameters)
+    entities = take_page(rows, page_size)
+    next_page_token = build_page_token(entities[-1]) if next(rows, None) else None
     return build_json_response(
         b'{"revision":%d,"nextPageToken":%s,"items":%s}'
         % (user.latest_revision, json.dumps(next_page_token).encode(), join_json_array(entities))

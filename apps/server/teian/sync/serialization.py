@@ -3,12 +3,13 @@
 One query returns an entity with all its children, and Python creates no object per child row.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Mapping
 from http import HTTPStatus
 from typing import Any
 
 from fastapi import Response
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, cast, func, select
+from sqlalchemy.orm import Session
 
 from teian.database import Base
 from teian.schemas import ApiSchema
@@ -43,6 +44,16 @@ def build_json_response(content: str | bytes, status_code: int = HTTPStatus.OK) 
     return Response(content, status_code, media_type="application/json")
 
 
-def join_json_array(json_texts: Sequence[str]) -> bytes:
-    """Join bytes, because one emoji would make a joined str take 4 bytes per character."""
-    return b"[%s]" % b",".join(json_text.encode() for json_text in json_texts)
+def fetch_json_rows(
+    session: Session, statement: Select[str], parameters: Mapping[str, object]
+) -> Iterator[bytes]:
+    """Encode row by row: one emoji makes a str take 4 bytes per character.
+
+    The session's own `scalars` would hold every row as a str at once.
+    """
+    with session.connection().scalars(statement, parameters) as rows:
+        yield from map(str.encode, rows)
+
+
+def join_json_array(json_rows: Iterable[bytes]) -> bytes:
+    return b"[%s]" % b",".join(json_rows)

@@ -1,6 +1,7 @@
 import pytest
 
 from teian.action_items import responses as action_item_responses
+from teian.sync import pulls
 from tests.factories import (
     add_idea,
     add_participant,
@@ -98,6 +99,16 @@ def test_entity_that_changes_between_pages_appears_again(client):
     items = pull_all_pages(client, "/action-items", first_page)
 
     assert [item["title"] for item in items] == [first_item["title"]] * 3 + ["Renamed"]
+
+
+def test_page_ends_with_the_entity_that_reaches_the_byte_limit(client, monkeypatch):
+    monkeypatch.setattr(pulls, "MAX_PAGE_BYTES", 3000)
+    item_ids = [create_action_item(client, description="x" * 1500)["id"] for _ in range(3)]
+
+    first_page = pull_page(client, "/action-items")
+
+    assert len(first_page["items"]) == 2
+    assert [item["id"] for item in pull_all_pages(client, "/action-items", first_page)] == item_ids
 
 
 @pytest.mark.parametrize("since_revision", [1, 2**70])
