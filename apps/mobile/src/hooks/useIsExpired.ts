@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 
-/** Whether the ISO timestamp `expiresAt` has passed. Re-renders at the moment that it does. */
+import { useAppSelector } from '@/store/hooks';
+
+/** Whether `expiresAt` has passed on the server's clock. Re-renders at the moment that it does. */
 export function useIsExpired(expiresAt: string | undefined): boolean {
-  const expiryMs = expiresAt === undefined ? Infinity : Date.parse(expiresAt);
+  const clockOffsetMs = useAppSelector((state) => state.clock.offsetMs);
+  const expiryMs = expiresAt === undefined ? Infinity : Date.parse(expiresAt) - clockOffsetMs;
   const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
 
   useEffect(() => {

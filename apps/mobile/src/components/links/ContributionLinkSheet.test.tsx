@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { ContributionLinkSheet } from '@/components/links/ContributionLinkSheet';
+import { recordClockOffset } from '@/store/slices/clock';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildReport } from '@/testing/factories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
@@ -8,11 +10,13 @@ import type { Report } from '@/types/api';
 
 const QR_CODE = { name: 'QR code for adding ideas' };
 
-function renderSheet(overrides: Partial<Report>) {
+function renderSheet(overrides: Partial<Report>, clockOffsetMs = 0) {
   const report = buildReport(overrides);
+  const store = createTestStore({ reports: [report] });
+  store.dispatch(recordClockOffset(clockOffsetMs));
   renderWithProviders(
     <ContributionLinkSheet reportId={report.id} isVisible onClose={jest.fn()} />,
-    { store: createTestStore({ reports: [report] }) },
+    { store },
   );
 }
 
@@ -32,6 +36,12 @@ describe('ContributionLinkSheet', () => {
     act(() => jest.advanceTimersByTime(1000));
 
     expect(screen.queryByRole('img', QR_CODE)).not.toBeOnTheScreen();
+  });
+
+  it('shows the QR code on a device whose clock is a day fast', () => {
+    renderSheet({ contributionLink: buildLink(1000 - millisecondsInDay) }, -millisecondsInDay);
+
+    expect(screen.getByRole('img', QR_CODE)).toBeOnTheScreen();
   });
 
   it('offers a new code for an expired link', () => {
