@@ -33,6 +33,7 @@ function createDeviceServices(): DeviceServices {
     createPdf: jest.fn().mockResolvedValue('file:///cache/report.pdf'),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     shareLink: jest.fn().mockResolvedValue(undefined),
+    setColorScheme: jest.fn(),
   };
 }
 

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { ShareLinkSheet } from '@/components/links/ShareLinkSheet';
 import { createTestStore, type TestStoreOptions } from '@/testing/createTestStore';
 import { buildReport } from '@/testing/factories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
+import { pressButton } from '@/testing/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
@@ -19,17 +20,13 @@ function renderSheet(options: TestStoreOptions) {
   );
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('ShareLinkSheet', () => {
   it('sends no request until Create link is pressed', async () => {
     const adapter = jest.fn().mockResolvedValue({ status: 200, headers: {}, data: sharedReport });
     renderSheet({ reports: [privateReport], adapter });
     expect(adapter).not.toHaveBeenCalled();
 
-    pressButton('Create link');
+    await pressButton('Create link');
 
     expect(await screen.findByText(SHARE_URL)).toBeOnTheScreen();
   });
@@ -37,7 +34,7 @@ describe('ShareLinkSheet', () => {
   it('shows the error and keeps the button after a failed request', async () => {
     renderSheet({ reports: [privateReport] });
 
-    pressButton('Create link');
+    await pressButton('Create link');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);
     expect(screen.getByRole('button', { name: 'Create link' })).toBeEnabled();
@@ -46,16 +43,16 @@ describe('ShareLinkSheet', () => {
   it('copies the URL', async () => {
     renderSheet({ reports: [sharedReport] });
 
-    pressButton('Copy link');
+    await pressButton('Copy link');
 
     await screen.findAllByText('Link copied');
     expect(setStringAsync).toHaveBeenCalledWith(SHARE_URL);
   });
 
-  it('passes the URL to the share sheet', () => {
+  it('passes the URL to the share sheet', async () => {
     const { deviceServices } = renderSheet({ reports: [sharedReport] });
 
-    pressButton('Send link');
+    await pressButton('Send link');
 
     expect(deviceServices.shareLink).toHaveBeenCalledWith({
       url: SHARE_URL,
@@ -67,10 +64,10 @@ describe('ShareLinkSheet', () => {
     const revokedReport = { ...privateReport, revision: 3 };
     const adapter = jest.fn().mockResolvedValue({ status: 200, headers: {}, data: revokedReport });
     renderSheet({ reports: [sharedReport], adapter });
-    pressButton('Stop sharing');
+    await pressButton('Stop sharing');
     expect(adapter).not.toHaveBeenCalled();
 
-    pressButton('Turn off link');
+    await pressButton('Turn off link');
 
     await waitFor(() => expect(screen.queryByText(SHARE_URL)).not.toBeOnTheScreen());
   });

@@ -4,6 +4,7 @@ import { selectActionItemById } from '@/store/selectors/entities';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildActionItem, buildAssignment } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderWithProviders';
+import { pressButton } from '@/testing/userActions';
 import type { ActionItem } from '@/types/api';
 
 import { ActionItemDetailScreen } from './ActionItemDetailScreen';
@@ -16,16 +17,13 @@ function renderDetail(overrides: Partial<ActionItem> = {}) {
   return { getItem: () => selectActionItemById(store.getState(), item.id) };
 }
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
-
 afterEach(() => jest.useRealTimers());
 
 it('offers the move to In Progress only after the acknowledgement', async () => {
   renderDetail();
   expect(screen.queryByRole('button', { name: 'Move to In Progress' })).toBeNull();
 
-  pressButton('Mark acknowledged');
+  await pressButton('Mark acknowledged');
 
   expect(await screen.findByRole('button', { name: 'Move to In Progress' })).toBeOnTheScreen();
 });
@@ -34,7 +32,7 @@ it('disables the next step briefly, so that a double tap takes one step', async 
   jest.useFakeTimers();
   renderDetail({ acknowledged: true });
 
-  pressButton('Move to In Progress');
+  await pressButton('Move to In Progress');
 
   expect(await screen.findByRole('button', { name: 'Move to In Review' })).toBeDisabled();
 });
@@ -51,7 +49,7 @@ it('adds a comment and clears the field', async () => {
   const { getItem } = renderDetail();
   fireEvent.changeText(screen.getByLabelText('Comment'), ' Parts arrive Friday. ');
 
-  pressButton('Add comment');
+  await pressButton('Add comment');
 
   await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
   expect(getItem()?.comments).toMatchObject([{ text: 'Parts arrive Friday.' }]);
@@ -61,7 +59,7 @@ it('refuses a blank comment', async () => {
   const { getItem } = renderDetail();
   fireEvent.changeText(screen.getByLabelText('Comment'), '  ');
 
-  pressButton('Add comment');
+  await pressButton('Add comment');
 
   expect(await screen.findByText('Write a comment first.')).toBeOnTheScreen();
   expect(getItem()?.comments).toEqual([]);
@@ -71,7 +69,7 @@ it('requeues a failed email', async () => {
   const assignment = buildAssignment({ lastEmailStatus: 'failed', failedEmailJobId: 'job-1' });
   renderDetail({ id: assignment.actionItemId, assignments: [assignment] });
 
-  pressButton(/^Email not delivered – resend/);
+  await pressButton(/^Email not delivered – resend/);
 
   expect(await screen.findByText('Sending email…')).toBeOnTheScreen();
 });
@@ -79,7 +77,7 @@ it('requeues a failed email', async () => {
 it('replaces the reminder button with the time of the next reminder', async () => {
   renderDetail();
 
-  pressButton('Send reminder');
+  await pressButton('Send reminder');
 
   expect(await screen.findByText(/^You can send another reminder/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send reminder' })).toBeNull();
@@ -87,12 +85,12 @@ it('replaces the reminder button with the time of the next reminder', async () =
 
 it('restores a deleted item with Undo', async () => {
   const { getItem } = renderDetail();
-  pressButton('Delete');
+  await pressButton('Delete');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
   await screen.findByText('Action item deleted.');
   expect(getItem()).toBeUndefined();
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   await waitFor(() => expect(getItem()?.deletedAt).toBeNull());
 });

@@ -7,6 +7,7 @@ import { createTestStore } from '@/testing/createTestStore';
 import { buildActionItem, buildAssignment } from '@/testing/factories';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 import { renderScreen } from '@/testing/renderWithProviders';
+import { enterText, pressButton } from '@/testing/userActions';
 
 import { ActionItemFormScreen } from './ActionItemFormScreen';
 
@@ -14,9 +15,6 @@ function renderForm(store = createTestStore(), params?: RootStackParamList['Acti
   return renderScreen('ActionItemForm', ActionItemFormScreen, { store, params });
 }
 
-const typeText = (label: string, text: string) =>
-  fireEventAsync.changeText(screen.getByLabelText(label), text);
-const pressButton = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
 const waitUntilClosed = () =>
   waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
 
@@ -32,8 +30,8 @@ it('shows an error under each missing field and saves nothing', async () => {
 
 it('saves an address that is typed but not yet a chip', async () => {
   const { store } = renderForm();
-  await typeText('Title', ' Label  the bins ');
-  await typeText('Assignees', 'QA@example.com');
+  await enterText('Title', ' Label  the bins ');
+  await enterText('Assignees', 'QA@example.com');
 
   await pressButton('Save');
 
@@ -46,7 +44,7 @@ it('saves an address that is typed but not yet a chip', async () => {
 
 it('creates one item when Save is pressed twice', async () => {
   const { store } = renderForm(createTestStore(), { title: 'Label the bins' });
-  await typeText('Assignees', 'qa@example.com');
+  await enterText('Assignees', 'qa@example.com');
 
   const saveButton = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(saveButton);
@@ -60,7 +58,7 @@ it('suggests an earlier assignee with their name', async () => {
   const assignments = [buildAssignment({ email: 'sn@example.com', name: 'Sara Novak' })];
   renderForm(createTestStore({ actionItems: [buildActionItem({ assignments })] }));
 
-  await typeText('Assignees', 'sar');
+  await enterText('Assignees', 'sar');
   await pressButton('Assign to Sara Novak');
 
   expect(screen.getByRole('button', { name: 'Remove sn@example.com' })).toBeOnTheScreen();
@@ -69,8 +67,8 @@ it('suggests an earlier assignee with their name', async () => {
 
 it('restores typed text when the form mounts again', async () => {
   const { store } = renderForm();
-  await typeText('Title', 'Label the b');
-  await typeText('Assignees', 'qa@example.com,');
+  await enterText('Title', 'Label the b');
+  await enterText('Assignees', 'qa@example.com,');
   await act(async () => screen.unmount());
 
   renderForm(store);
@@ -81,7 +79,7 @@ it('restores typed text when the form mounts again', async () => {
 
 it('asks before discarding typed text', async () => {
   const { store } = renderForm();
-  await typeText('Title', 'Label the b');
+  await enterText('Title', 'Label the b');
 
   await pressButton('Back');
   await pressButton('Keep editing');
@@ -96,7 +94,7 @@ it('asks before discarding typed text', async () => {
 it('keeps the form open with its text when storage fails', async () => {
   const storage = new MemoryStorage();
   renderForm(createTestStore({ storage }), { title: 'Label the bins' });
-  await typeText('Assignees', 'qa@example.com');
+  await enterText('Assignees', 'qa@example.com');
   jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('disk full'));
 
@@ -109,7 +107,7 @@ it('keeps the form open with its text when storage fails', async () => {
 it('enqueues only the changed fields of an existing item', async () => {
   const item = buildActionItem();
   const { store } = renderForm(createTestStore({ actionItems: [item] }), { actionItemId: item.id });
-  await typeText('Description', 'Start with aisle 4.');
+  await enterText('Description', 'Start with aisle 4.');
 
   await pressButton('Save');
 
