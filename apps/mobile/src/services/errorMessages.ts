@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { formatCount } from '@/domain/text';
 import { LIMITS } from '@/types/limits.generated';
 
@@ -50,7 +52,7 @@ export function getErrorCodeMessage(code: ApiErrorCode): string {
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
   if (error.code === 'rate_limited' && error.retryAfterMs !== null) {
-    const minuteCount = Math.ceil(error.retryAfterMs / 60_000);
+    const minuteCount = Math.ceil(error.retryAfterMs / millisecondsInMinute);
     return `Too many attempts. Try again in ${formatCount(minuteCount, 'minute')}.`;
   }
   return getErrorCodeMessage(error.code);

@@ -1,4 +1,5 @@
 import { moveBefore, UNASSIGNED_POSITION } from '@/domain/positions';
+import { isSendBack } from '@/domain/transitions';
 import type { ActionItem, AssigneeInput, Assignment } from '@/types/api';
 
 import { appendIfAbsent, assignChanges, findById, updateById } from './collections';
@@ -81,8 +82,7 @@ function changeStatus(item: ActionItem, mutation: MutationOfType<'actionItem/mov
     statusChanges: [...item.statusChanges, statusChange],
     updatedAt: at,
   };
-  const isSendBack = item.status === 'in_review' && to === 'in_progress';
-  if (!isSendBack) return movedItem;
+  if (!isSendBack(item.status, to)) return movedItem;
   const assignments = item.assignments.map((assignment) => ({
     ...assignment,
     ...QUEUED_EMAIL,

@@ -20,6 +20,20 @@ it('keeps a report made offline visible through an empty pull, then uploads it',
   expect(getIds(device.state.data.snapshot.reports)).toEqual([reportId]);
 });
 
+it('does not advance the cursors while a mutation is queued', async () => {
+  const { api, device } = await createSyncedDevice();
+  const page = { status: 200, data: { items: [], revision: 8, nextPageToken: null } };
+  api.handler = ({ method, url }) => {
+    if (method !== 'get') return buildErrorResponse(500, 'internal_error');
+    return url === '/reports' ? page : undefined;
+  };
+
+  await device.enqueueMutations({ type: 'account/update', changes: { displayName: 'Mei' } });
+
+  expect(api.requests).toContainEqual(expect.objectContaining({ url: '/reports' }));
+  expect(device.state.data.cursors?.reports).toBe(7);
+});
+
 it('follows page tokens and keeps the later version of an entity that is on two pages', async () => {
   const { api, device } = await createSyncedDevice();
   const [first, second] = [buildActionItem(), buildActionItem()];

@@ -61,6 +61,21 @@ it('removes an accepted mutation from storage and keeps its effect across a rest
   expect(selectActionItemById(device.state, item.id)?.status).toBe('in_progress');
 });
 
+it('keeps an accepted mutation in storage until its effect is in the stored cache', async () => {
+  const { api, device } = await createDevice();
+  api.handler = () => {
+    // The process is killed during the next write.
+    jest.spyOn(device.storage, 'multiSet').mockReturnValueOnce(new Promise(() => {}));
+    return undefined;
+  };
+  await device.store.dispatch(enqueueMutation(move));
+  await jest.advanceTimersByTimeAsync(0);
+
+  await device.launch();
+
+  expect(selectActionItemById(device.state, item.id)?.status).toBe('in_progress');
+});
+
 it.each([
   ['a 500', buildErrorResponse(500, 'internal_error')],
   ['a 503', buildErrorResponse(503, 'database_unavailable')],

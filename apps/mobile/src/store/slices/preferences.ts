@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Countdown } from '@/domain/countdown';
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+type ThemePreference = 'light' | 'dark' | 'system';
 
 export interface Preferences {
   theme: ThemePreference;
