@@ -1,9 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 
 import type { ActiveDrag, DragRegistry, DragValues } from './types';
 
-export interface DragContextValue {
+interface DragContextValue {
   values: DragValues;
   registry: DragRegistry;
   panGesture: PanGesture;
@@ -17,7 +17,7 @@ export interface DragContextValue {
 export const DragContext = createContext<DragContextValue | null>(null);
 
 export function useDragContext(): DragContextValue {
-  const context = useContext(DragContext);
+  const context = use(DragContext);
   if (context === null) {
     throw new Error('useDragContext requires a DragProvider ancestor');
   }

@@ -23,7 +23,7 @@ export interface DragValues {
   hoveredTargetId: SharedValue<string | null>;
 }
 
-export interface Scroller {
+interface Scroller {
   scrollRef: AnimatedRef<ScrollView>;
   scrollOffset: SharedValue<number>;
 }
@@ -46,7 +46,7 @@ export interface LiftedRow {
   radius: number;
 }
 
-export interface RegisteredList {
+interface RegisteredList {
   viewRef: RefObject<View | null>;
   scroller: ListScroller;
   items: readonly { id: string }[];
@@ -55,7 +55,7 @@ export interface RegisteredList {
   publishRows: () => void;
 }
 
-export interface RegisteredPager {
+interface RegisteredPager {
   viewRef: RefObject<View | null>;
   scroller: PagerScroller;
 }
@@ -66,7 +66,7 @@ export interface DragRegistry {
   pagers: Set<RegisteredPager>;
 }
 
-export interface DropZone {
+interface DropZone {
   listId: string;
   rect: Rect;
   isAllowed: boolean;

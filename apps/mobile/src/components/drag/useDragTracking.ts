@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   type FrameInfo,
   type SharedValue,
@@ -31,6 +31,7 @@ export function useDragTracking({ layout, values, position, onRelease }: Trackin
   const { stepPager, stepList } = useEdgeScroll(layout.pager);
   const canScroll = useSharedValue(false);
   const isReleased = useSharedValue(false);
+  const [isTracking, setIsTracking] = useState(true);
 
   const trackFrame = useCallback(
     (frame: FrameInfo) => {
@@ -98,11 +99,17 @@ export function useDragTracking({ layout, values, position, onRelease }: Trackin
       showDestination(destination);
       if (phase !== 'held') {
         isReleased.set(true);
+        scheduleOnRN(setIsTracking, false);
         scheduleOnRN(onRelease, destination);
       }
     },
     [canScroll, isReleased, layout, onRelease, position, stepList, stepPager, values],
   );
 
-  useFrameCallback(trackFrame);
+  const frameCallback = useFrameCallback(trackFrame);
+
+  // A released row stays mounted for as long as a sheet or dialog asks about its move.
+  useEffect(() => {
+    if (!isTracking) frameCallback.setActive(false);
+  }, [frameCallback, isTracking]);
 }

@@ -14,7 +14,7 @@ import type { ActiveDrag, Destination, DragValues } from './types';
 const LANDING_SPRING = { duration: 220, dampingRatio: 0.85 };
 const LANDING_TIMING = { duration: 180 };
 
-export interface OverlayMotion {
+interface OverlayMotion {
   x: SharedValue<number>;
   y: SharedValue<number>;
   /** 1 while the row is tilted and casts a shadow, 0 once it lies flat. */
