@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +13,9 @@ import { TAB_BAR_HEIGHT } from '@/theme/layout';
 import { fontFamilies } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
-import { Tab } from './navigators';
 import type { HomeTabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 const TAB_ICONS = {
   Reports: 'bulb',

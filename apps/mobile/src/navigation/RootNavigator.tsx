@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,8 +26,10 @@ import { useAppSelector } from '@/store/hooks';
 import { selectIsSignedIn } from '@/store/selectors/session';
 
 import { HomeTabs } from './HomeTabs';
-import { Stack } from './navigators';
+import type { RootStackParamList } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(selectIsSignedIn);

@@ -1,6 +1,7 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { Tab } from '@/navigation/navigators';
+import type { HomeTabParamList } from '@/navigation/routes';
 import { selectActionItems } from '@/store/selectors/entities';
 import { createTestStore, type TestStoreOptions } from '@/testing/createTestStore';
 import { buildActionItem, buildAssignedItem, buildAssignment } from '@/testing/factories';
@@ -9,6 +10,7 @@ import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { BoardScreen } from './BoardScreen';
 
+const Tab = createBottomTabNavigator<HomeTabParamList>();
 const TIMESTAMP = '2027-01-05T09:00:00Z';
 
 jest.useFakeTimers();
