@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_PADDING,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: SCREEN_PADDING, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, padding: SCREEN_PADDING, paddingTop: spacing.xs },
 });

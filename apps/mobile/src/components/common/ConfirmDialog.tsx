@@ -37,7 +37,7 @@ export function ConfirmDialog({
         <View
           role="alertdialog"
           aria-label={title}
-          style={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
             <Text role="heading" variant="heading">
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     maxHeight: '85%',
     gap: spacing.xl,
     padding: spacing.xl,
+    borderWidth: 1,
     borderRadius: radii.dialog,
     boxShadow: shadows.floating,
   },

@@ -22,7 +22,7 @@ export function ProgressBar({ value, max, label, style }: ProgressBarProps): Rea
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.bar, { backgroundColor: colors.muted }, style]}
+      style={[styles.bar, { backgroundColor: colors.border }, style]}
     >
       <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>

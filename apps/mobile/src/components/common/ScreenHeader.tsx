@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   largeTitle: { flexShrink: 0 },
-  compactHeading: { flex: 1, alignItems: 'flex-start' },
+  compactHeading: { flex: 1, alignItems: 'flex-start', paddingVertical: 6 },
   compactTitle: { fontSize: 18 },
   badge: { maxWidth: '100%', flexShrink: 1 },
   controls: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
+import { spacing } from '@/theme/layout';
+
 import { Text } from './Text';
 
 interface SectionHeadingProps {
@@ -23,5 +25,5 @@ export function SectionHeading({ title, style }: SectionHeadingProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  heading: { textTransform: 'uppercase', letterSpacing: 0.3 },
+  heading: { marginTop: spacing.sm, textTransform: 'uppercase', letterSpacing: 0.3 },
 });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { CONTROL_HEIGHT, spacing } from '@/theme/layout';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 interface RadioRowProps {
   title: string;
@@ -27,11 +28,11 @@ export function RadioRow({ title, detail, isSelected, onPress }: RadioRowProps):
         size={22}
         color={isSelected ? 'primary' : 'textSecondary'}
       />
-      <Text weight={isSelected ? 'semibold' : 'regular'} numberOfLines={2} style={styles.title}>
+      <Text weight={isSelected ? 'semibold' : 'regular'} style={styles.title}>
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {detail}
         </Text>
       ) : null}
