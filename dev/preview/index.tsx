@@ -7,13 +7,21 @@ import type { DeviceServices } from '@/device/DeviceServices';
 import { PhoneFrame } from './frame/PhoneFrame';
 import './palette.css';
 import { previewSettings } from './settings';
+import { setColorScheme } from './standIns/colorScheme';
 import { DatePicker } from './standIns/DatePicker';
-import { createPdf, sharePdf } from './standIns/pdfSharing';
 import { shareLink } from './standIns/linkSharing';
+import { createPdf, sharePdf } from './standIns/pdfSharing';
 import { tokenStorage } from './standIns/tokenStorage';
 import './textInput.css';
 
-const deviceServices: DeviceServices = { tokenStorage, DatePicker, createPdf, sharePdf, shareLink };
+const deviceServices: DeviceServices = {
+  tokenStorage,
+  DatePicker,
+  createPdf,
+  sharePdf,
+  shareLink,
+  setColorScheme,
+};
 
 function PreviewApp(): ReactElement {
   return <App apiUrl={previewSettings.apiUrl} deviceServices={deviceServices} />;

@@ -24,7 +24,7 @@ export interface DeviceServices {
   sharePdf: (options: { uri: string; title: string }) => Promise<void>;
   shareLink: (options: { url: string; title: string }) => Promise<void>;
   /** Themes what the system draws for the app: dialogs, share sheet, scroll indicators. */
-  setColorScheme?: (scheme: 'light' | 'dark' | 'system') => void;
+  setColorScheme: (scheme: 'light' | 'dark' | 'system') => void;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

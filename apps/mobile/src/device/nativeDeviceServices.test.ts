@@ -55,7 +55,7 @@ it('shares a link in the field that the platform reads', async () => {
 it('removes the color scheme override for the system preference', () => {
   const setColorSchemeSpy = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
-  nativeDeviceServices.setColorScheme?.('system');
+  nativeDeviceServices.setColorScheme('system');
 
   expect(setColorSchemeSpy).toHaveBeenCalledWith('unspecified');
 });

@@ -15,7 +15,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {
-    setColorScheme?.(preference);
+    setColorScheme(preference);
   }, [preference, setColorScheme]);
 
   // The native root view shows during rotation and behind the keyboard.
