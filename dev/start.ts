@@ -116,16 +116,18 @@ async function main(): Promise<void> {
     httpPort: PORTS.INBOX_PORT,
     previewOrigins: PREVIEW_ORIGINS,
   });
-  const children = await Promise.all([
+  const serverProcesses = await Promise.all([
     startApi(publicUrl, hasPhone),
     startPreview(standIns.url),
     ...(hasPhone ? [startExpoForPhones(publicUrl)] : []),
   ]);
-  const firstExit = Promise.race(children.map((child) => once(child, 'exit')));
+  const firstExit = Promise.race(serverProcesses.map((child) => once(child, 'exit')));
   // Expo reads Ctrl-C as a key and exits, so its exit has to end this script at any moment.
-  if (!(await Promise.race([bundlePreview(), firstExit]))) {
-    printSummary(publicUrl, standIns.url, hasPhone);
-  }
+  const isRunning = await Promise.race([
+    bundlePreview().then(() => true),
+    firstExit.then(() => false),
+  ]);
+  if (isRunning) printSummary(publicUrl, standIns.url, hasPhone);
   const [exitCode] = await firstExit;
   if (exitCode) throw new ScriptError(`A development server exited with code ${exitCode}`);
 }

@@ -1,11 +1,14 @@
 import { execFileSync } from 'node:child_process';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import openapiTS, { astToString } from 'openapi-typescript';
 import { format, resolveConfig } from 'prettier';
 
 import { MOBILE_DIRECTORY, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../dev/paths';
+import { checkServerPackages } from '../dev/prerequisites';
+import { runScript } from '../dev/runScript';
+import { ScriptError } from '../dev/ScriptError';
 import { extractLimits, type JsonSchema } from './extractLimits';
 
 const HEADER = '// Generated from apps/server/openapi.json by `npm run generate:api`. Do not edit.';
@@ -32,18 +35,17 @@ async function buildSources(): Promise<[filePath: string, source: string][]> {
 
 async function main(): Promise<void> {
   const { values } = parseArgs({ options: { check: { type: 'boolean' } } });
+  checkServerPackages();
   for (const [filepath, source] of await buildSources()) {
     const content = await format(source, { ...(await resolveConfig(filepath)), filepath });
     if (!values.check) {
-      await mkdir(path.dirname(filepath), { recursive: true });
       await writeFile(filepath, content);
     } else if (content !== (await readFile(filepath, 'utf8'))) {
-      console.error(
+      throw new ScriptError(
         `${path.relative(ROOT_DIRECTORY, filepath)} is stale: run npm run generate:api`,
       );
-      process.exitCode = 1;
     }
   }
 }
 
-void main();
+void runScript(main);
