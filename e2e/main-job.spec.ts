@@ -4,6 +4,7 @@ import { createUniqueEmail } from '../dev/api/actionItems';
 import { queryDatabase } from '../dev/database';
 import { downloadPdf, openTab, signIn } from './support/app';
 import { getCard, getColumn, getStatusTile, showColumn } from './support/board';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { dragTo } from './support/touch';
 
@@ -16,15 +17,10 @@ const PARTICIPANTS = [
 ];
 const IDEAS = PARTICIPANTS.flatMap(({ ideas }) => ideas);
 
-const tapButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).tap();
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-
 async function submitField(page: Page, fieldName: string, text: string, buttonName: string) {
-  await fillField(page, fieldName, text);
-  await tapButton(page, buttonName);
-  await expect(page.getByRole('textbox', { name: fieldName, exact: true })).toHaveValue('');
+  await getField(page, fieldName).fill(text);
+  await getButton(page, buttonName).tap();
+  await expect(getField(page, fieldName)).toHaveValue('');
 }
 
 async function expectReportView(page: Page) {
@@ -60,18 +56,18 @@ test('goes from sign-up to a finished action item', async ({
 
   await test.step('sign up', async () => {
     await page.goto('/');
-    await tapButton(page, 'Create an account');
-    await fillField(page, 'Your name', 'Maya Ortiz');
-    await fillField(page, 'Email', login.email);
-    await fillField(page, 'Password', login.password);
-    await tapButton(page, 'Create account');
+    await getButton(page, 'Create an account').tap();
+    await getField(page, 'Your name').fill('Maya Ortiz');
+    await getField(page, 'Email').fill(login.email);
+    await getField(page, 'Password').fill(login.password);
+    await getButton(page, 'Create account').tap();
     await expect(page.getByText('No reports yet – start your first brainstorm')).toBeVisible();
   });
 
   await test.step('create a report', async () => {
-    await tapButton(page, 'New report');
-    await fillField(page, 'Title', REPORT_TITLE);
-    await fillField(page, 'Problem statement', PROBLEM);
+    await getButton(page, 'New report').tap();
+    await getField(page, 'Title').fill(REPORT_TITLE);
+    await getField(page, 'Problem statement').fill(PROBLEM);
   });
 
   await test.step('add participants, who take the palette colors in order', async () => {
@@ -88,34 +84,34 @@ test('goes from sign-up to a finished action item', async ({
   });
 
   await test.step('open Report view', async () => {
-    await tapButton(page, 'Mark complete');
+    await getButton(page, 'Mark complete').tap();
     await expectReportView(page);
   });
 
   await test.step('export the PDF', async () => {
-    await tapButton(page, 'Export PDF');
+    await getButton(page, 'Export PDF').tap();
     const { text } = await downloadPdf(page);
     for (const expectedText of [REPORT_TITLE, PROBLEM, ...IDEAS])
       expect(text).toContain(expectedText);
   });
 
   await test.step('add an action item, which emails both assignees', async () => {
-    await tapButton(page, 'Add action item');
-    await fillField(page, 'Title', ITEM_TITLE);
-    await fillField(page, 'Assignees', assigneeEmails.join(', '));
-    await tapButton(page, 'Save');
+    await getButton(page, 'Add action item').tap();
+    await getField(page, 'Title').fill(ITEM_TITLE);
+    await getField(page, 'Assignees').fill(assigneeEmails.join(', '));
+    await getButton(page, 'Save').tap();
     for (const email of assigneeEmails) {
       expect((await inbox.waitForMessage(email)).subject).toContain(ITEM_TITLE);
     }
   });
 
   await test.step('mark it acknowledged', async () => {
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').tap();
     await openTab(page, 'Board');
     await getCard(getColumn(page, 'todo'), ITEM_TITLE).tap();
-    await tapButton(page, 'Mark acknowledged');
+    await getButton(page, 'Mark acknowledged').tap();
     await expect(page.getByRole('button', { name: 'Move to In Progress' })).toBeVisible();
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').tap();
   });
 
   await test.step('drag it through In Progress and In Review to Done', async () => {
@@ -129,7 +125,7 @@ test('goes from sign-up to a finished action item', async ({
       await showColumn(page, fromStatus);
       await dragTo(page, card, getStatusTile(page, toStatus));
     }
-    await tapButton(page, 'Move to Done');
+    await getButton(page, 'Move to Done').tap();
     const statusSql = `SELECT status FROM action_items
       JOIN users ON users.id = owner_id WHERE users.email = $1`;
     await expect

@@ -5,20 +5,16 @@ import { getData } from '../dev/api/client';
 import { createReport, getReport } from '../dev/api/reports';
 import { blockApi, expectNoAccessibilityViolations, openTab, signIn } from './support/app';
 import { getCard, getColumn, showColumn } from './support/board';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { addIdea, getReportCard } from './support/reports';
 
 const getOfflineBadge = (page: Page) => page.getByRole('status', { name: /^Offline/ });
 
-async function addIdea(page: Page, reportTitle: string, text: string) {
-  await getButton(page, new RegExp(`^${reportTitle}`)).click();
+async function addIdeaToReport(page: Page, reportTitle: string, text: string) {
+  await getReportCard(page, reportTitle).click();
   await page.getByRole('tab', { name: /^Ideas/ }).click();
-  await page.getByRole('radio', { name: 'Ana' }).click();
-  await page.getByRole('textbox', { name: 'New idea' }).fill(text);
-  await getButton(page, 'Add idea').click();
-  await expect(page.getByRole('textbox', { name: 'New idea' })).toHaveValue('');
+  await addIdea(page, 'Ana', text);
   await getButton(page, 'Back').click();
 }
 
@@ -42,7 +38,7 @@ test('offline changes reach the server after a reconnect, and their emails follo
 
   await context.setOffline(true);
   await expect(getOfflineBadge(page)).toHaveText(/Offline$/);
-  await addIdea(page, 'Picking errors', 'Add a photo to each bin');
+  await addIdeaToReport(page, 'Picking errors', 'Add a photo to each bin');
   await openTab(page, 'Board');
   await showColumn(page, 'in_review');
   await getCard(page, 'Label the bins').click();
@@ -82,7 +78,7 @@ test('a cold start without the API opens on cached data and keeps the queue', as
   await signIn(page, account);
   await expect(getButton(page, /^Picking errors/)).toBeVisible();
   const unblockApi = await blockApi(page, backend.apiUrl);
-  await addIdea(page, 'Picking errors', 'Add a photo to each bin');
+  await addIdeaToReport(page, 'Picking errors', 'Add a photo to each bin');
 
   await page.reload();
 

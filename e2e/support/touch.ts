@@ -19,7 +19,7 @@ async function getCenter(target: Target): Promise<Point> {
 
 const waitForFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
 
-/** Puts a finger on `source`. Playwright's own touch API can only tap, so this uses CDP. */
+/** Starts a touch on `source`. Playwright's own touch API can only tap, so this uses CDP. */
 async function startTouch(page: Page, source: Target) {
   // A trial tap waits until the element is in view, at rest and not covered.
   if (!('x' in source)) await source.tap({ trial: true });
@@ -48,7 +48,7 @@ async function startTouch(page: Page, source: Target) {
   };
 }
 
-/** Long-presses `source` and keeps the finger down. */
+/** Long-presses `source` without ending the touch. */
 export async function startDrag(page: Page, source: Target) {
   const touch = await startTouch(page, source);
   // A timer in the page fires after the app's own long-press timer, however slow the machine is.
