@@ -8,7 +8,7 @@ function setModalHostIds(hostIds: string[]): void {
   listeners.forEach((listener) => listener());
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToHosts(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -21,7 +21,7 @@ export function useIsTopToastHost(isInModal: boolean): boolean {
     setModalHostIds([...modalHostIds, hostId]);
     return () => setModalHostIds(modalHostIds.filter((id) => id !== hostId));
   }, [hostId, isInModal]);
-  return useSyncExternalStore(subscribe, () =>
+  return useSyncExternalStore(subscribeToHosts, () =>
     isInModal ? modalHostIds.at(-1) === hostId : modalHostIds.length === 0,
   );
 }

@@ -15,8 +15,11 @@ function renderForm(store = createTestStore(), params?: RootStackParamList['Acti
   return renderScreen('ActionItemForm', ActionItemFormScreen, { store, params });
 }
 
-const waitUntilClosed = () =>
-  waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
+async function waitUntilClosed() {
+  await waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
+  // The navigator's effects after the removal set state, and run later than the removal itself.
+  await act(async () => {});
+}
 
 it('shows an error under each missing field and saves nothing', async () => {
   const { store } = renderForm();
@@ -69,7 +72,7 @@ it('restores typed text when the form mounts again', async () => {
   const { store } = renderForm();
   await enterText('Title', 'Label the b');
   await enterText('Assignees', 'qa@example.com,');
-  await act(async () => screen.unmount());
+  screen.unmount();
 
   renderForm(store);
 
