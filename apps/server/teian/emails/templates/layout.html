@@ -30,7 +30,7 @@
 <h1 style="margin:0 0 16px;font-size:20px;line-height:28px;font-weight:600;">{{ headline }}</h1>
 {% block content %}{% endblock %}
 </td></tr>
-<tr><td class="secondary" style="{{ font }}padding:16px 4px 0;font-size:12px;line-height:18px;color:#566378;">{{ footer }}<br>Teian · Every idea heard. Every action done.</td></tr>
+<tr><td class="secondary" style="{{ font }}padding:16px 4px 0;font-size:12px;line-height:18px;color:#566378;">{{ footer }}<br><br>Teian · Every idea heard. Every action done.</td></tr>
 </table>
 </td></tr>
 </table>

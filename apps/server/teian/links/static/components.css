@@ -44,7 +44,7 @@
   font-size: 0.75rem;
 }
 .steps li {
-  flex: 1;
+  flex: 1 0 auto;
   white-space: nowrap;
 }
 .steps li::before {

@@ -49,6 +49,9 @@ select {
   font: inherit;
   font-size: 1rem;
 }
+select + .button {
+  margin-top: 8px;
+}
 textarea {
   resize: vertical;
   scroll-margin-top: 7rem;

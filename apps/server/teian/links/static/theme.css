@@ -93,6 +93,7 @@ footer {
 h1 {
   font-size: 1.25rem;
   line-height: 1.4;
+  text-wrap: pretty;
 }
 h2 {
   font-size: 1rem;
