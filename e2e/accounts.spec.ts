@@ -120,7 +120,7 @@ test('a password change signs out the other device', async ({ page, account, cre
   await getField(page, 'Current password').fill(account.password);
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await pressButton(page, 'Save password');
-  await expect(page.getByText('Your password has been changed.')).toBeVisible();
+  await expect(page.getByText('Password changed')).toBeVisible();
 
   await otherDevice.reload();
 

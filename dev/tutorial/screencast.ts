@@ -37,14 +37,14 @@ export async function showTouches(page: Page): Promise<void> {
     marker.popover = 'manual';
     marker.style.cssText = 'width: 44px; height: 44px; margin: -22px; padding: 0; opacity: 0;' +
       'border: 2px solid #fff; border-radius: 50%; background: #0A0A0A55; pointer-events: none';
-    for (const type of ['touchstart', 'touchmove']) {
-      addEventListener(type, ({ touches: [{ clientX, clientY }] }) => {
+    for (const type of ['pointerdown', 'pointermove']) {
+      addEventListener(type, ({ clientX, clientY }) => {
         document.body.append(marker);
         marker.showPopover();
         Object.assign(marker.style, { left: clientX + 'px', top: clientY + 'px', opacity: 1 });
       }, true);
     }
-    addEventListener('touchend', () => {
+    addEventListener('pointerup', () => {
       marker.style.opacity = 0;
       marker.animate({ opacity: [1, 1, 0] }, 450);
     }, true);

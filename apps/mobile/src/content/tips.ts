@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { parseCalendarDate } from '@/domain/dates';
+
 export interface Tip {
   id: string;
   text: string;
@@ -139,7 +141,8 @@ export const TIP_GROUPS: TipGroup[] = [
 
 export const TIPS = TIP_GROUPS.flatMap((group) => group.tips);
 
-/** Advances by one tip at each local midnight. */
-export function getFeaturedTip(date: Date): Tip | undefined {
-  return TIPS[differenceInCalendarDays(date, new Date(2000, 0, 1)) % TIPS.length];
+/** Advances by one tip each day. `calendarDate` is YYYY-MM-DD. */
+export function getFeaturedTip(calendarDate: string): Tip | undefined {
+  const dayIndex = differenceInCalendarDays(parseCalendarDate(calendarDate), new Date(2000, 0, 1));
+  return TIPS[dayIndex % TIPS.length];
 }

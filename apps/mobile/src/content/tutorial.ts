@@ -30,7 +30,7 @@ export const TUTORIAL_CHAPTERS = [
   {
     id: 'startWork',
     title: 'Acknowledge and start',
-    caption: 'When they reply, mark it acknowledged. Then hold the card and drag it on.',
+    caption: 'Mark it acknowledged when they reply, then hold and drag.',
   },
   {
     id: 'reviewWork',

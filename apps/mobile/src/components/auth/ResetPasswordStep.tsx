@@ -32,7 +32,7 @@ export function ResetPasswordStep({
     sendRequest: async ({ password }) => {
       try {
         await dispatch(confirmPasswordReset({ email, code, password }));
-        showToast({ message: 'Your password has been changed.', tone: 'success' });
+        showToast({ message: 'Password changed', tone: 'success' });
       } catch (error) {
         if (!hasErrorCode(error, 'invalid_code')) throw error;
         showToast({ message: 'That code has expired. Ask for a new one.', tone: 'error' });

@@ -25,7 +25,7 @@ export function VerifyEmailCard(): ReactElement | null {
 
   async function submitCode(code: string): Promise<void> {
     await dispatch(confirmEmailVerification({ code }));
-    showToast({ message: 'Your email address is verified.', tone: 'success' });
+    showToast({ message: 'Email verified', tone: 'success' });
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
@@ -12,7 +12,11 @@ import type { Award } from '@/types/api';
 
 import { AwardBadge } from './AwardBadge';
 
+/** Fits the longest word at a font scale of 1. */
+const MIN_CARD_WIDTH = 80;
+
 export function AwardCard({ award }: { award: Award }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { title, criterion } = AWARD_DESCRIPTIONS[award.code];
   const { earnedAt, progress, threshold } = award;
   const status = earnedAt
@@ -23,7 +27,7 @@ export function AwardCard({ award }: { award: Award }): ReactElement {
       accessible
       role="group"
       aria-label={`${title}. ${criterion}. ${status}`}
-      style={styles.card}
+      style={[styles.card, { minWidth: MIN_CARD_WIDTH * fontScale }]}
     >
       <AwardBadge award={award} size={68} />
       <Text variant="bodySmall" weight="semibold" align="center" style={styles.title}>

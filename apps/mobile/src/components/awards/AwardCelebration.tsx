@@ -9,6 +9,8 @@ import { AWARD_DESCRIPTIONS } from '@/content/awards';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNewAward } from '@/hooks/useNewAward';
 import { contentColumn, radii, SCREEN_PADDING, shadows, spacing } from '@/theme/layout';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
 import type { Award } from '@/types/api';
 
 import { AwardBadge } from './AwardBadge';
@@ -16,20 +18,32 @@ import { Confetti } from './Confetti';
 
 function CelebrationBanner({ award }: { award: Award }): ReactElement {
   const { title, criterion } = AWARD_DESCRIPTIONS[award.code];
+  const { colors } = useTheme();
   useAnnouncement(`Award earned: ${title}`);
   return (
     <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={contentColumn}>
-      <Card role="status" aria-label={`Award earned: ${title}`} style={styles.card}>
+      <Card
+        role="status"
+        aria-label={`Award earned: ${title}`}
+        style={[styles.card, { backgroundColor: colors.successTint, borderColor: colors.success }]}
+      >
         <View style={styles.badge}>
           <Confetti />
           <AwardBadge award={award} size={52} />
         </View>
         <View style={styles.texts}>
-          <Text variant="caption" weight="semibold" color="success">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="success"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             Award earned
           </Text>
-          <Text variant="subheading">{title}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="subheading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {criterion}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
@@ -7,6 +7,9 @@ import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
+
+/** Fits the longest word at a font scale of 1. */
+const MIN_CARD_WIDTH = 80;
 
 interface ActivityCardProps {
   title: string;
@@ -23,8 +26,9 @@ export function ActivityCard({
   tone,
   onPress,
 }: ActivityCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, { minWidth: MIN_CARD_WIDTH * fontScale }]}>
       <IconTile icon={icon} tone={tone} isRound />
       <Text variant="subheading" style={styles.title}>
         {title}
@@ -38,5 +42,6 @@ export function ActivityCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.xs },
-  title: { marginTop: spacing.xs },
+  // Keeps the subtitles of a row aligned when only one title wraps.
+  title: { flexGrow: 1, marginTop: spacing.xs },
 });

@@ -56,5 +56,5 @@ export function AnswerCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  link: { alignItems: 'flex-start', marginBottom: -spacing.sm },
+  link: { alignItems: 'flex-start', marginBottom: -spacing.sm, marginLeft: -spacing.sm },
 });

@@ -5,12 +5,14 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { getFeaturedTip } from '@/content/tips';
+import { useToday } from '@/hooks/useToday';
 import { ACCENT_COLOR } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
 export function FeaturedTipCard({ onPress }: { onPress: () => void }): ReactElement {
   const { colors, isDark } = useTheme();
+  const tip = getFeaturedTip(useToday());
   return (
     <Touchable onPress={onPress} style={[styles.card, { backgroundColor: colors.primary }]}>
       <View style={styles.row}>
@@ -20,7 +22,7 @@ export function FeaturedTipCard({ onPress }: { onPress: () => void }): ReactElem
         </Text>
       </View>
       <Text weight="medium" color="onPrimary" style={styles.tip}>
-        {getFeaturedTip(new Date())?.text}
+        {tip?.text}
       </Text>
       <View style={styles.row}>
         <Text variant="label" weight="semibold" color="onPrimary">

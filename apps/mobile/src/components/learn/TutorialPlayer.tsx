@@ -24,6 +24,7 @@ export function TutorialPlayer({ onRetry }: { onRetry: () => void }): ReactEleme
   const player = useVideoPlayer(tutorialVideo, (newPlayer) => {
     // The video is silent, so it should not interrupt other audio.
     newPlayer.audioMixingMode = 'mixWithOthers';
+    newPlayer.play();
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);

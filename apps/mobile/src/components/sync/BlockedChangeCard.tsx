@@ -19,16 +19,16 @@ export function BlockedChangeCard({ change }: { change: UnsavedChange }): ReactE
       reason={`This change keeps failing, and later changes wait behind it. Skipping ${skipOutcome}.`}
     >
       <Button
+        label="Skip"
+        variant="dangerSecondary"
+        onPress={() => dispatch(skipBlockedMutation(change.id))}
+        style={styles.button}
+      />
+      <Button
         label="Try again"
         variant="secondary"
         isLoading={isRefreshing}
         onPress={refresh}
-        style={styles.button}
-      />
-      <Button
-        label="Skip"
-        variant="dangerSecondary"
-        onPress={() => dispatch(skipBlockedMutation(change.id))}
         style={styles.button}
       />
     </ChangeCard>

@@ -21,17 +21,17 @@ export function UnsavedChangeCard({
   return (
     <ChangeCard change={change} reason={getRejectionReason(change)}>
       <Button
-        label="Copy"
-        icon="copy-outline"
-        variant="secondary"
-        onPress={onCopy}
-        style={styles.button}
-      />
-      <Button
         label="Discard"
         icon="trash-outline"
         variant="dangerSecondary"
         onPress={onDiscard}
+        style={styles.button}
+      />
+      <Button
+        label="Copy"
+        icon="copy-outline"
+        variant="secondary"
+        onPress={onCopy}
         style={styles.button}
       />
     </ChangeCard>

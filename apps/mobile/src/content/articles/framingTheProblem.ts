@@ -11,7 +11,7 @@ Check your wording against four tests:
 
 - **Is it one problem?** "Late and damaged deliveries" is two brainstorms.
 - **Is it free of solutions?** "How do we get a second printer?" has already chosen the answer. "How could we shorten the wait for labels?" has not.
-- **Is it free of blame?** "Why does the night shift leave a mess?" starts a trial. "How could every shift start with a clear bench?" starts a list.
+- **Is it free of blame?** "Why does the night shift leave a mess?" starts an argument. "How could every shift start with a clear bench?" starts a list.
 - **Can this group act on it?** Choose something that the people in the room can change.
 
 ## Go and look first

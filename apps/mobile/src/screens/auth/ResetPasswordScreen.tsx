@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ResetCodeStep } from '@/components/auth/ResetCodeStep';
 import { ResetEmailStep } from '@/components/auth/ResetEmailStep';
@@ -9,6 +10,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { Text } from '@/components/common/Text';
 import type { RootScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/layout';
 
 const STEP_NAMES = ['email', 'code', 'password'] as const;
 
@@ -27,7 +29,12 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
         <Text variant="label" color="textSecondary">
           {stepLabel}
         </Text>
-        <ProgressBar value={stepNumber} max={STEP_NAMES.length} label={stepLabel} />
+        <ProgressBar
+          value={stepNumber}
+          max={STEP_NAMES.length}
+          label={stepLabel}
+          style={styles.progress}
+        />
         {step.name === 'email' && (
           <ResetEmailStep
             initialEmail={step.email}
@@ -48,3 +55,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { marginBottom: spacing.sm },
+});

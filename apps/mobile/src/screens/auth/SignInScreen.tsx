@@ -40,7 +40,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
           <Notice
             tone="primary"
             icon="time-outline"
-            message="You were signed out. Your work is safe on this phone: sign in to carry on."
+            message="You were signed out. Your work is safe on this phone. Sign in to continue."
           />
         )}
         {isConnected === false && (

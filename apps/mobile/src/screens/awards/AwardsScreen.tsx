@@ -25,7 +25,7 @@ export function AwardsScreen(): ReactElement {
       <Screen header={<ScreenHeader title="Awards" />}>
         {loadStatus === 'failed' ? (
           <ErrorState
-            title="Your awards haven’t loaded"
+            title="Couldn’t load your awards"
             message="Check your connection and try again."
             onRetry={refresh}
           />

@@ -14,6 +14,7 @@ import { ARTICLES, getReadingMinutes } from '@/content/articles';
 import { usePreference } from '@/hooks/usePreference';
 import type { RootScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/layout';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 /** About the height of the link to the next article, which follows the last paragraph. */
 const END_THRESHOLD = 120;
@@ -51,7 +52,7 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
             {articleIndex + 1} of {ARTICLES.length} · {getReadingMinutes(article)} min read
           </Text>
         </View>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {article.title}
         </Text>
         <ArticleBody markdown={article.body} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,8 +27,6 @@ function getQuizSubtitle(attempts: QuizAttempt[], answerCount: number): string {
 export function LearnScreen({ navigation }: TabScreenProps<'Learn'>): ReactElement {
   const attempts = useAppSelector(selectQuizAttempts);
   const [answers] = useQuizAnswers();
-  // The tab stays mounted for days; rendering on each focus keeps the featured tip current.
-  useIsFocused();
   return (
     <Screen header={<ScreenHeader title="Learn" />}>
       <ScreenScrollView>
@@ -75,6 +72,6 @@ export function LearnScreen({ navigation }: TabScreenProps<'Learn'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  activities: { flexDirection: 'row', gap: spacing.md },
+  activities: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   articles: { gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { Text } from '@/components/common/Text';
 import { getFeaturedTip, TIP_GROUPS, type Tip } from '@/content/tips';
+import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/layout';
 
 function TipRow({ tip, isFeatured }: { tip: Tip; isFeatured: boolean }): ReactElement {
@@ -26,10 +27,11 @@ function TipRow({ tip, isFeatured }: { tip: Tip; isFeatured: boolean }): ReactEl
 }
 
 export function TipsScreen(): ReactElement {
-  const featuredTip = getFeaturedTip(new Date());
+  const featuredTip = getFeaturedTip(useToday());
   return (
     <Screen header={<ScreenHeader title="Sensei tips" hasBackButton />}>
-      <ScreenScrollView>
+      {/* It holds no control, so a hardware keyboard can scroll it only by focusing it. */}
+      <ScreenScrollView tabIndex={0}>
         {TIP_GROUPS.map(({ title, tips }) => (
           <Fragment key={title}>
             <SectionHeading title={title} />

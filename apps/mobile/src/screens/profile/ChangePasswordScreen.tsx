@@ -29,7 +29,7 @@ export function ChangePasswordScreen({
     defaultValues: { currentPassword: '', newPassword: '' },
     sendRequest: async (values) => {
       await dispatch(changePassword(values));
-      showToast({ message: 'Your password has been changed.', tone: 'success' });
+      showToast({ message: 'Password changed', tone: 'success' });
       if (navigation.isFocused()) navigation.goBack();
     },
     fieldsByErrorCode: {

@@ -23,7 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
     defaultValues: { password: '' },
     sendRequest: async (values) => {
       await dispatch(deleteAccount(values));
-      showToast({ message: 'Your account has been deleted.' });
+      showToast({ message: 'Account deleted', tone: 'success' });
     },
     fieldsByErrorCode: { wrong_password: 'password' },
   });
@@ -33,7 +33,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ScreenScrollView>
         <FormCard
           title="This can’t be undone"
-          description="Export any report you want to keep first. All of this is erased straight away:"
+          description="First export any report you want to keep. All of this is erased right away:"
         >
           <DeletionSummary />
           {/* The return key only closes the keyboard: deletion takes a deliberate press. */}

@@ -12,6 +12,7 @@ import { SectionHeading } from '@/components/common/SectionHeading';
 import { IdentityCard } from '@/components/profile/IdentityCard';
 import { PreferencesCard } from '@/components/profile/PreferencesCard';
 import { SignOutRow } from '@/components/profile/SignOutRow';
+import { RETENTION_DAYS } from '@/domain/deletedEntries';
 import { formatCount } from '@/domain/text';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -49,9 +50,9 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           />
           <Divider />
           <ListRow
-            icon="archive-outline"
+            icon="trash-outline"
             title="Recently deleted"
-            subtitle="Reports and action items, kept for 30 days"
+            subtitle={`Restore within ${RETENTION_DAYS} days`}
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
         </Card>
@@ -67,7 +68,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           <SignOutRow />
           <Divider />
           <ListRow
-            icon="trash-outline"
+            icon="person-remove-outline"
             title="Delete account"
             isDestructive
             onPress={() => navigation.navigate('DeleteAccount')}
