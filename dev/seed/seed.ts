@@ -66,7 +66,7 @@ async function seedActionItem(
   }
 }
 
-async function seedAccounts({ apiUrl, databaseUrl, inbox }: Backend): Promise<void> {
+export async function seedAccounts({ apiUrl, databaseUrl, inbox }: Backend): Promise<void> {
   const facilitator = await signUp(apiUrl, FACILITATOR_LOGIN);
   const assignee = await signUp(apiUrl, ASSIGNEE_LOGIN);
   await Promise.all([verifyEmail(facilitator, inbox), verifyEmail(assignee, inbox)]);
