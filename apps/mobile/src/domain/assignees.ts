@@ -1,6 +1,7 @@
 import { LIMITS } from '@/types/limits.generated';
 
 import { isValidEmail } from './fieldSchemas';
+import { createSearchMatcher } from './search';
 import { normalizeEmail, normalizeLine, normalizeText, truncateText } from './text';
 
 export const MAX_ASSIGNEE_COUNT = LIMITS.ActionItemCreate.assignees.maxItems;
@@ -83,10 +84,9 @@ export function isAssigneeTextComplete(previousText: string, text: string): bool
 
 /** Returns the earlier assignees that match the typed text and are not entries already. */
 export function filterSuggestions(knownAssignees: Assignee[], list: AssigneeList): Assignee[] {
-  const query = normalizeLine(list.text).toLowerCase();
+  const isMatch = createSearchMatcher(list.text);
   return knownAssignees.filter(
     ({ email, name }) =>
-      !list.entries.some((entry) => entry.email === email) &&
-      `${name ?? ''} ${email}`.toLowerCase().includes(query),
+      !list.entries.some((entry) => entry.email === email) && isMatch(`${name ?? ''} ${email}`),
   );
 }

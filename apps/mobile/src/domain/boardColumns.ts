@@ -1,7 +1,6 @@
-import type { ActionItem } from '@/types/api';
+import type { ActionItem, ActionItemStatus } from '@/types/api';
 
 import { createSearchMatcher } from './search';
-import type { Status } from './transitions';
 
 export interface BoardFilter {
   reportId: string | null;
@@ -9,7 +8,7 @@ export interface BoardFilter {
   query: string;
 }
 
-export type BoardColumns = Record<Status, ActionItem[]>;
+export type BoardColumns = Record<ActionItemStatus, ActionItem[]>;
 
 /** `today` is the viewer's local day as YYYY-MM-DD. A Done item is never overdue. */
 export function isItemOverdue(item: ActionItem, today: string): boolean {

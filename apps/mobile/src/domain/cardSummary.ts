@@ -1,7 +1,7 @@
 import type { ActionItem } from '@/types/api';
 
 import { type DueLabel, getDueLabel, parseCalendarDate } from './dates';
-import { getAssigneeName } from './text';
+import { getAssigneeName, getFirstName } from './text';
 import { isSendBack } from './transitions';
 
 export type CardState =
@@ -39,7 +39,7 @@ export function getFailedEmailJobIds(item: ActionItem): string[] {
 /** Returns one assignee's full name, or the first names of several. */
 export function formatAssigneeNames(assignments: ActionItem['assignments']): string {
   const names = assignments.map(getAssigneeName);
-  return names.map((name) => (names.length > 1 ? name.split(' ')[0] : name)).join(', ');
+  return (names.length > 1 ? names.map(getFirstName) : names).join(', ');
 }
 
 /** Returns null for an item without a due date, and for a Done item, which is never late. */

@@ -2,8 +2,6 @@
 export type Countdown =
   { state: 'running'; endsAtMs: number } | { state: 'paused'; remainingMs: number };
 
-export const MS_PER_MINUTE = 60_000;
-
 export function startCountdown(durationMs: number, nowMs: number): Countdown {
   return { state: 'running', endsAtMs: nowMs + durationMs };
 }

@@ -1,5 +1,7 @@
 import type { Idea, Participant, Report } from '@/types/api';
 
+import { getFirstName } from './text';
+
 export type IdeaGrouping = 'order' | 'person' | 'section';
 
 export type IdeaAuthor = Pick<Participant, 'id' | 'name' | 'color'>;
@@ -34,10 +36,9 @@ export function getShortName(
   participants: readonly Participant[],
   participant: Participant,
 ): string {
-  const getFirstName = ({ name }: Participant): string => name.split(' ', 1).join('');
-  const firstName = getFirstName(participant);
+  const firstName = getFirstName(participant.name);
   const isShared = participants.some(
-    (other) => other.id !== participant.id && getFirstName(other) === firstName,
+    (other) => other.id !== participant.id && getFirstName(other.name) === firstName,
   );
   return isShared ? participant.name : firstName;
 }

@@ -1,13 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 
-import type { ActionItem } from '@/types/api';
-
-import type { Status } from './transitions';
+import type { ActionItem, ActionItemStatus } from '@/types/api';
 
 const REMINDER_INTERVAL_HOURS = 24;
 
 /** Tells whether the assignees, rather than the assignor, have the next step. */
-export function isWithAssignees(status: Status): boolean {
+export function isWithAssignees(status: ActionItemStatus): boolean {
   return status === 'todo' || status === 'in_progress';
 }
 

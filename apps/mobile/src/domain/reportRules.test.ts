@@ -1,6 +1,5 @@
 import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 
-import { getTextError, TEXT_RULES } from './reportFields';
 import {
   getAddIdeasError,
   getAddParticipantsError,
@@ -8,6 +7,7 @@ import {
   MAX_SECTION_COUNT,
   SECTION_SETS,
 } from './reportRules';
+import { getTextError, TEXT_RULES } from './reportSchemas';
 
 describe('title rule', () => {
   it.each([

@@ -1,11 +1,11 @@
 import type { Participant, Report } from '@/types/api';
 import { LIMITS } from '@/types/limits.generated';
 
-import { getTextError, TEXT_RULES, type TextRule } from './reportFields';
+import { getTextError, TEXT_RULES, type TextRule } from './reportSchemas';
 import { formatCount } from './text';
 
 export const UNTITLED_REPORT_TITLE = 'Untitled brainstorm';
-export const MAX_IDEA_COUNT = LIMITS.Report.ideas.maxItems;
+const MAX_IDEA_COUNT = LIMITS.Report.ideas.maxItems;
 export const MAX_PARTICIPANT_COUNT = LIMITS.Report.participants.maxItems;
 export const MAX_SECTION_COUNT = LIMITS.ReportCreate.sections.maxItems;
 

@@ -48,3 +48,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function getAssigneeName(assignee: { name?: string | null; email: string }): string {
   return assignee.name || assignee.email.slice(0, assignee.email.lastIndexOf('@'));
 }
+
+export function getFirstName(name: string): string {
+  return name.split(' ', 1).join('');
+}

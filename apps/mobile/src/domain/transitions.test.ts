@@ -1,13 +1,15 @@
+import type { ActionItemStatus } from '@/types/api';
+
 import table from '../../../../test-cases/status-transitions.json';
 
-import { getMoveRefusal, isMoveAllowed, type Status } from './transitions';
+import { getMoveRefusal, isMoveAllowed } from './transitions';
 
 it.each(table.cases)(
   'agrees with the server from $from to $to (acknowledged=$acknowledged, hasComment=$hasComment)',
   ({ from, to, acknowledged, hasComment, expectedError }) => {
-    const item = { status: from as Status, acknowledged };
+    const item = { status: from as ActionItemStatus, acknowledged };
 
-    expect(isMoveAllowed(item, to as Status, hasComment ? 'Fix it' : null)).toBe(
+    expect(isMoveAllowed(item, to as ActionItemStatus, hasComment ? 'Fix it' : null)).toBe(
       expectedError === null,
     );
   },

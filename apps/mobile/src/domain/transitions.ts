@@ -1,8 +1,10 @@
+import type { ActionItemStatus } from '@/types/api';
+
 export const STATUSES = ['todo', 'in_progress', 'in_review', 'done'] as const;
 
-export type Status = (typeof STATUSES)[number];
+export type Status = ActionItemStatus;
 
-export const STATUS_LABELS: Record<Status, string> = {
+export const STATUS_LABELS: Record<ActionItemStatus, string> = {
   todo: 'To Do',
   in_progress: 'In Progress',
   in_review: 'In Review',
@@ -10,15 +12,15 @@ export const STATUS_LABELS: Record<Status, string> = {
 };
 
 interface MoveSource {
-  status: Status;
+  status: ActionItemStatus;
   acknowledged: boolean;
 }
 
-export function getNextStatus(status: Status): Status | null {
+export function getNextStatus(status: ActionItemStatus): ActionItemStatus | null {
   return STATUSES[STATUSES.indexOf(status) + 1] ?? null;
 }
 
-export function isSendBack(fromStatus: Status, toStatus: Status): boolean {
+export function isSendBack(fromStatus: ActionItemStatus, toStatus: ActionItemStatus): boolean {
   return fromStatus === 'in_review' && toStatus === 'in_progress';
 }
 
@@ -26,7 +28,7 @@ export function isSendBack(fromStatus: Status, toStatus: Status): boolean {
  * Returns the user-facing reason why `item` cannot move to `toStatus`, or null when it can.
  * A send back returns null, because the caller collects its comment afterwards.
  */
-export function getMoveRefusal(item: MoveSource, toStatus: Status): string | null {
+export function getMoveRefusal(item: MoveSource, toStatus: ActionItemStatus): string | null {
   const nextStatus = getNextStatus(item.status);
   if (toStatus === item.status) {
     return `It is already in ${STATUS_LABELS[toStatus]}.`;
@@ -49,7 +51,7 @@ export function getMoveRefusal(item: MoveSource, toStatus: Status): string | nul
 /** Mirrors the server's transition rules, including the comment that a send back requires. */
 export function isMoveAllowed(
   item: MoveSource,
-  toStatus: Status,
+  toStatus: ActionItemStatus,
   comment?: string | null,
 ): boolean {
   if (isSendBack(item.status, toStatus)) {

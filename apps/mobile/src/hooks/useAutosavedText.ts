@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { TextRule } from '@/domain/reportFields';
+import type { TextRule } from '@/domain/reportSchemas';
 
 import { useDraft, useDraftStore } from './useDraft';
 

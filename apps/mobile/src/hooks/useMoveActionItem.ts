@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import { getMoveRefusal, isSendBack, type Status } from '@/domain/transitions';
+import { getMoveRefusal, isSendBack } from '@/domain/transitions';
 import { useAppStore } from '@/store/hooks';
 import { selectActionItemById } from '@/store/selectors/entities';
-import type { ActionItem } from '@/types/api';
+import type { ActionItem, ActionItemStatus } from '@/types/api';
 
 import { useEnqueueMutation } from './useEnqueueMutation';
 import { useToast } from './useToast';
@@ -19,7 +19,7 @@ export interface PendingMove {
 /** Resolves true once the move is saved, and false when it is refused or cancelled. */
 export type MoveActionItem = (
   actionItemId: string,
-  toStatus: Status,
+  toStatus: ActionItemStatus,
   beforeId?: string | null,
 ) => Promise<boolean>;
 

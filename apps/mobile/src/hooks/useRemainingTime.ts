@@ -1,9 +1,9 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getRemainingMs, type Countdown } from '@/domain/countdown';
 
 const TICK_INTERVAL_MS = 250;
-const MS_PER_SECOND = 1000;
 
 /**
  * Returns the remaining time of `countdown` in milliseconds, rounded up to a whole second.
@@ -11,7 +11,7 @@ const MS_PER_SECOND = 1000;
  */
 export function useRemainingTime(countdown: Countdown, onEnd?: () => void): number {
   const readRemainingMs = (): number =>
-    Math.ceil(getRemainingMs(countdown, Date.now()) / MS_PER_SECOND) * MS_PER_SECOND;
+    Math.ceil(getRemainingMs(countdown, Date.now()) / millisecondsInSecond) * millisecondsInSecond;
   const [remainingMs, setRemainingMs] = useState(readRemainingMs);
 
   const onTick = useEffectEvent(() => {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
@@ -10,20 +9,13 @@ import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { isWithAssignees } from '@/domain/reminders';
 import { buildCommentTimeline } from '@/domain/timeline';
-import { STATUS_LABELS } from '@/domain/transitions';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { spacing } from '@/theme/layout';
 import type { AssignedItem } from '@/types/api';
 
 import { DueBadge } from './DueBadge';
+import { StatusBadge } from './StatusBadge';
 import { Timeline } from './Timeline';
-
-const STATUS_TONES = {
-  todo: 'neutral',
-  in_progress: 'primary',
-  in_review: 'warning',
-  done: 'success',
-} as const;
 
 export function AssignedItemCard({ item }: { item: AssignedItem }): ReactElement {
   const enqueueMutation = useEnqueueMutation();
@@ -34,7 +26,7 @@ export function AssignedItemCard({ item }: { item: AssignedItem }): ReactElement
         {title}
       </Text>
       <View style={styles.badges}>
-        <Badge tone={STATUS_TONES[status]} label={STATUS_LABELS[status]} />
+        <StatusBadge status={status} />
         {dueDate !== null && <DueBadge dueDate={dueDate} isDone={status === 'done'} />}
       </View>
       {description !== '' && (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconButton } from '@/components/common/IconButton';
+import { RETENTION_DAYS } from '@/domain/deletedEntries';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useToast } from '@/hooks/useToast';
 import type { ActionItem } from '@/types/api';
@@ -19,7 +20,7 @@ export function DeleteActionItemButton({ item }: { item: ActionItem }): ReactEle
     navigation.goBack();
     if (!(await enqueueMutation({ type: 'actionItem/delete', actionItemId }))) return;
     showToast({
-      message: 'Action item deleted.',
+      message: 'Action item deleted',
       action: {
         label: 'Undo',
         onPress: () => enqueueMutation({ type: 'actionItem/restore', actionItemId }),
@@ -38,7 +39,7 @@ export function DeleteActionItemButton({ item }: { item: ActionItem }): ReactEle
       <ConfirmDialog
         isVisible={isConfirming}
         title="Delete this action item?"
-        message={`“${item.title}” leaves the board and its assignees’ links stop working. You can restore it from Recently deleted for 30 days.`}
+        message={`“${item.title}” leaves the board and its assignees’ links stop working. You can restore it from Recently deleted for ${RETENTION_DAYS} days.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={deleteItem}

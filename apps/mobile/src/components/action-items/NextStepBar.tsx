@@ -1,22 +1,21 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MoveDialogs } from '@/components/board/MoveDialogs';
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
-import { STATUS_LABELS, type Status } from '@/domain/transitions';
+import { STATUS_LABELS } from '@/domain/transitions';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useMoveActionItem } from '@/hooks/useMoveActionItem';
-import type { ActionItem } from '@/types/api';
+import type { ActionItem, ActionItemStatus } from '@/types/api';
 
 // The next step's button replaces the one just pressed, so a double tap would take two steps.
 const DOUBLE_TAP_INTERVAL_MS = 500;
-// Two buttons fit their labels on one line beside icons from this width, at the default font size.
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface NextStepBarProps {
   item: ActionItem;
-  nextStatus: Status;
+  nextStatus: ActionItemStatus;
 }
 
 export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElement {
@@ -31,8 +30,8 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
 
   const needsAcknowledgement = item.status === 'todo' && !item.acknowledged;
 
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = item.status !== 'in_review' || width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const isCompactWidth = useIsCompactWidth();
+  const hasIcons = item.status !== 'in_review' || !isCompactWidth;
   const nextStepIcon =
     needsAcknowledgement || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
 

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
-import { STATUS_LABELS, STATUSES, type Status } from '@/domain/transitions';
+import { STATUS_LABELS, STATUSES } from '@/domain/transitions';
 import { statusColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
+import type { ActionItemStatus } from '@/types/api';
 
-export function StatusStepper({ status }: { status: Status }): ReactElement {
+export function StatusStepper({ status }: { status: ActionItemStatus }): ReactElement {
   const { colors } = useTheme();
   const currentIndex = STATUSES.indexOf(status);
   return (
@@ -38,7 +39,7 @@ export function StatusStepper({ status }: { status: Status }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, gap: spacing.xs },
+  step: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   bar: { height: 5, borderRadius: radii.pill },
   label: { fontSize: 11 },
 });

@@ -7,18 +7,17 @@ import { DragList } from '@/components/drag/DragList';
 import { getBeforeIdForStep } from '@/components/drag/reorderStep';
 import { useDropState } from '@/components/drag/useDropState';
 import { isItemOverdue } from '@/domain/boardColumns';
-import type { Status } from '@/domain/transitions';
 import type { CardDrop } from '@/hooks/useBoardMoves';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
-import type { ActionItem } from '@/types/api';
+import type { ActionItem, ActionItemStatus } from '@/types/api';
 
 import { BoardCard } from './BoardCard';
 import { ColumnFooter } from './ColumnFooter';
 import { ColumnHeader } from './ColumnHeader';
 
 interface BoardColumnProps {
-  status: Status;
+  status: ActionItemStatus;
   items: ActionItem[];
   today: string;
   isOverdueOnly: boolean;

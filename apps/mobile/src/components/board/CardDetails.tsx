@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { IconCaption } from '@/components/common/IconCaption';
 import { Text } from '@/components/common/Text';
 import { formatAssigneeNames } from '@/domain/cardSummary';
 import { type DueLabel, formatTimestampDate } from '@/domain/dates';
@@ -12,35 +12,13 @@ import { spacing } from '@/theme/layout';
 import type { ActionItem } from '@/types/api';
 
 const MAX_AVATAR_COUNT = 2;
+const MIN_ASSIGNEES_WIDTH = 80;
 
 const DUE_COLORS: Record<DueLabel['urgency'], ColorName> = {
   overdue: 'danger',
   today: 'warning',
   upcoming: 'textSecondary',
 };
-
-function Detail({
-  icon,
-  text,
-  color = 'textSecondary',
-}: {
-  icon: IconName;
-  text: string;
-  color?: ColorName;
-}): ReactElement {
-  return (
-    <View style={styles.detail}>
-      <Icon name={icon} size={14} color={color} />
-      <Text
-        variant="caption"
-        weight={color === 'textSecondary' ? 'regular' : 'semibold'}
-        color={color}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 /** A card's last row: its assignees, comment count and date. */
 export function CardDetails({
@@ -50,12 +28,13 @@ export function CardDetails({
   item: ActionItem;
   dueLabel: DueLabel | null;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { assignments, comments, completedAt } = item;
   const shownAssignments = assignments.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = assignments.length - shownAssignments.length;
   return (
     <View style={styles.row}>
-      <View style={styles.assignees}>
+      <View style={[styles.assignees, { flexBasis: MIN_ASSIGNEES_WIDTH * fontScale }]}>
         {shownAssignments.map((assignment, index) => (
           // An index key lets a recycled card reuse the view.
           <Avatar key={index} name={getAssigneeName(assignment)} />
@@ -69,16 +48,22 @@ export function CardDetails({
           </Text>
         )}
       </View>
-      {comments.length > 0 && <Detail icon="chatbubble-outline" text={String(comments.length)} />}
+      {comments.length > 0 && (
+        <IconCaption icon="chatbubble-outline" text={String(comments.length)} />
+      )}
       {dueLabel && (
-        <Detail
+        <IconCaption
           icon="calendar-clear-outline"
           text={dueLabel.text}
           color={DUE_COLORS[dueLabel.urgency]}
         />
       )}
       {completedAt && (
-        <Detail icon="checkmark-done" text={formatTimestampDate(completedAt)} color="success" />
+        <IconCaption
+          icon="checkmark-done"
+          text={formatTimestampDate(completedAt)}
+          color="success"
+        />
       )}
     </View>
   );
@@ -94,7 +79,6 @@ const styles = StyleSheet.create({
   },
   assignees: {
     flexGrow: 1,
-    flexBasis: 80,
     minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
@@ -102,5 +86,4 @@ const styles = StyleSheet.create({
   },
   names: { flexShrink: 1, marginLeft: 6 },
   hiddenCount: { flexShrink: 0 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

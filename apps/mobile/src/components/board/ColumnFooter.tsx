@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
-import type { Status } from '@/domain/transitions';
 import { spacing } from '@/theme/layout';
+import type { ActionItemStatus } from '@/types/api';
 
-const EMPTY_COLUMN_HINTS: Record<Status, string> = {
+const EMPTY_COLUMN_HINTS: Record<ActionItemStatus, string> = {
   todo: 'New action items wait here until the assignee acknowledges them.',
   in_progress: 'Once an item is acknowledged, hold its card and drag it here.',
   in_review: 'When the assignee has finished, drag the card here and check the work.',
@@ -14,7 +14,7 @@ const EMPTY_COLUMN_HINTS: Record<Status, string> = {
 };
 
 interface ColumnFooterProps {
-  status: Status;
+  status: ActionItemStatus;
   isEmpty: boolean;
   isFiltered: boolean;
   onAddItem: () => void;

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { type Status, STATUS_LABELS } from '@/domain/transitions';
+import { STATUS_LABELS } from '@/domain/transitions';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
+import type { ActionItemStatus } from '@/types/api';
 
 import { StatusDot } from './StatusDot';
 
 interface ColumnHeaderProps {
-  status: Status;
+  status: ActionItemStatus;
   itemCount: number;
   overdueCount: number;
   isOverdueOnly: boolean;

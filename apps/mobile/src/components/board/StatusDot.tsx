@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Status } from '@/domain/transitions';
 import { statusColors } from '@/theme/colors';
+import type { ActionItemStatus } from '@/types/api';
 
-export function StatusDot({ status }: { status: Status }): ReactElement {
+export function StatusDot({ status }: { status: ActionItemStatus }): ReactElement {
   return <View style={[styles.dot, { backgroundColor: statusColors[status] }]} />;
 }
 

@@ -7,16 +7,17 @@ import { Touchable } from '@/components/common/Touchable';
 import { DropTarget } from '@/components/drag/DropTarget';
 import { type DropState, useDropState } from '@/components/drag/useDropState';
 import { formatCount } from '@/domain/text';
-import { type Status, STATUS_LABELS } from '@/domain/transitions';
+import { STATUS_LABELS } from '@/domain/transitions';
 import { type Tone, tones } from '@/theme/colors';
 import { radii } from '@/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
+import type { ActionItemStatus } from '@/types/api';
 
 import { StatusDot } from './StatusDot';
 
 interface StatusTileProps {
-  status: Status;
+  status: ActionItemStatus;
   itemCount: number;
   isSelected: boolean;
   onPress: () => void;

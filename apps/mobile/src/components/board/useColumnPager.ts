@@ -11,14 +11,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { findNearestIndex } from '@/components/drag/geometry';
 import type { PagerScroller } from '@/components/drag/types';
-import { type Status, STATUSES } from '@/domain/transitions';
+import { STATUSES } from '@/domain/transitions';
+import type { ActionItemStatus } from '@/types/api';
 
 import { getPagerLayout } from './pagerLayout';
 
 export interface ColumnPager {
   scroller: PagerScroller;
   pageWidth: number;
-  showColumn: (status: Status) => void;
+  showColumn: (status: ActionItemStatus) => void;
   visibleColumnCount: number;
 }
 
@@ -44,7 +45,10 @@ export function useColumnPager(): ColumnPager {
 }
 
 /** Returns the statuses whose columns fill the screen. It renders once per page, not per frame. */
-export function useVisibleStatuses({ scroller, visibleColumnCount }: ColumnPager): Status[] {
+export function useVisibleStatuses({
+  scroller,
+  visibleColumnCount,
+}: ColumnPager): ActionItemStatus[] {
   const { pageOffsets, scrollOffset } = scroller;
   const [pageIndex, setPageIndex] = useState(0);
   useAnimatedReaction(

@@ -55,7 +55,7 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
           icon="qr-code-outline"
           text="Everyone scans a code, picks their name and types. No app, no account, no waiting for a turn."
         />
-        <LinkFact icon="color-palette-outline" text="Ideas appear here in each person's color." />
+        <LinkFact icon="color-palette-outline" text="Ideas appear here in each person’s color." />
         <LinkFact
           icon="time-outline"
           text="The code works for 24 hours, or until you turn it off or complete the report."
@@ -63,7 +63,7 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
         {participantNotice}
         <LinkRequestNotice
           errorMessage={errorMessage}
-          offlineMessage="You're offline. Reconnect to show a code. You can still type ideas yourself."
+          offlineMessage="You’re offline. Reconnect to show a code. You can still type ideas yourself."
         />
         <Button
           label="Show QR code"
@@ -88,7 +88,7 @@ function ContributionLinkContent({ reportId }: { reportId: string }): ReactEleme
       {participantNotice}
       <LinkRequestNotice
         errorMessage={errorMessage}
-        offlineMessage="You're offline. The code still works, and new ideas appear when you reconnect."
+        offlineMessage="You’re offline. The code still works, and new ideas appear when you reconnect."
       />
       <LinkAddress url={url} title={report.title} />
       <RevokeLinkButton

@@ -29,12 +29,12 @@ function ShareLinkContent({ reportId }: { reportId: string }): ReactElement | nu
         <LinkFact icon="lock-closed-outline" text="Only you can see this report right now." />
         <LinkFact
           icon="eye-outline"
-          text="With a link, anyone can read and print it. They need no account and can't edit it."
+          text="With a link, anyone can read and print it. They need no account and can’t edit it."
         />
         <LinkFact icon="close-circle-outline" text="You can stop sharing at any time." />
         <LinkRequestNotice
           errorMessage={errorMessage}
-          offlineMessage="You're offline. Reconnect to create a link, or export a PDF instead."
+          offlineMessage="You’re offline. Reconnect to create a link, or export a PDF instead."
         />
         <Button
           label="Create link"
@@ -55,7 +55,7 @@ function ShareLinkContent({ reportId }: { reportId: string }): ReactElement | nu
       <LinkAddress url={report.shareUrl} title={report.title} />
       <LinkRequestNotice
         errorMessage={errorMessage}
-        offlineMessage="You're offline. The link still works. Reconnect to stop sharing."
+        offlineMessage="You’re offline. The link still works. Reconnect to stop sharing."
       />
       <RevokeLinkButton
         label="Stop sharing"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { RETENTION_DAYS } from '@/domain/deletedEntries';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useToast } from '@/hooks/useToast';
 import type { Report } from '@/types/api';
@@ -24,7 +25,13 @@ export function DeleteReportDialog({
     onClose();
     onConfirm?.();
     if (await enqueueMutation({ type: 'report/delete', reportId: report.id })) {
-      showToast({ message: 'Report moved to Recently deleted' });
+      showToast({
+        message: 'Report deleted',
+        action: {
+          label: 'Undo',
+          onPress: () => void enqueueMutation({ type: 'report/restore', reportId: report.id }),
+        },
+      });
     }
   }
 
@@ -33,7 +40,7 @@ export function DeleteReportDialog({
       isVisible
       isDestructive
       title="Delete this report?"
-      message={`You can restore “${report.title}” for 30 days. Its action items stay on the board, no longer linked to it.`}
+      message={`You can restore “${report.title}” for ${RETENTION_DAYS} days. Its action items stay on the board, no longer linked to it.`}
       confirmLabel="Delete"
       onConfirm={() => void deleteReport()}
       onCancel={onClose}

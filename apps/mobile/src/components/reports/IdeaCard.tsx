@@ -27,7 +27,9 @@ export function IdeaCard({
   const hasSection = !isSectionHidden && idea.sectionLabel !== null;
   return (
     <View testID="idea-card" style={[styles.card, getTintColors(author.color, colors.surface)]}>
-      <Avatar name={author.name} color={author.color} size={30} />
+      <View style={styles.avatar}>
+        <Avatar name={author.name} color={author.color} size={30} />
+      </View>
       <View style={styles.texts}>
         <Text>{idea.text}</Text>
         <Text variant="caption" color="textSecondary">
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  avatar: { alignSelf: 'flex-start', marginTop: 13 },
   texts: { flex: 1, paddingLeft: 10, paddingVertical: 9 },
 });

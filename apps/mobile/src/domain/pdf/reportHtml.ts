@@ -68,7 +68,7 @@ function renderLegend(report: Report): Markup {
     ({ participant, ideaCount }) =>
       html`<div>
         ${renderAvatar(participant)}
-        <span><bdi>${participant.name}</bdi> <small>· ${ideaCount}</small></span>
+        <span><bdi>${participant.name}</bdi>&nbsp;<small>· ${ideaCount}</small></span>
       </div>`,
   );
   return html`<section class="unbroken">

@@ -1,9 +1,15 @@
 export const PAGE_MARGIN_POINTS = 36;
 
 // Ideas are rows of one or two cards, because WebKit splits grid and column items across pages.
+// WebKit ignores page margin boxes, so pages are numbered on Android only.
 // Without print-color-adjust, iOS prints no background colors.
 export const REPORT_CSS = `
-  @page { margin: ${PAGE_MARGIN_POINTS}pt; }
+  @page {
+    margin: ${PAGE_MARGIN_POINTS}pt;
+    @bottom-right {
+      color: #475266; content: counter(page) ' / ' counter(pages); font: 8.5pt sans-serif;
+    }
+  }
   * {
     box-sizing: border-box; margin: 0;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
@@ -25,6 +31,7 @@ export const REPORT_CSS = `
   .masthead .label { color: #006bc7; font-size: 9pt; }
   .facts { font-weight: 600; }
   .facts > div { padding-right: 16pt; }
+  .facts > div:first-child { white-space: nowrap; }
   .problem { background: #e5f1fc; border-radius: 8pt; margin-top: 14pt; padding: 11pt 14pt; }
   .problem p { font-size: 13pt; margin-top: 2pt; white-space: pre-line; }
 

@@ -87,7 +87,7 @@ it('restores a deleted item with Undo', async () => {
   const { getItem } = renderDetail();
   await pressButton('Delete');
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
-  await screen.findByText('Action item deleted.');
+  await screen.findByText('Action item deleted');
   expect(getItem()).toBeUndefined();
 
   await pressButton('Undo');

@@ -5,7 +5,6 @@ import { ActionItemSummary } from '@/components/action-items/ActionItemSummary';
 import { AssignmentList } from '@/components/action-items/AssignmentList';
 import { CommentComposer } from '@/components/action-items/CommentComposer';
 import { DeleteActionItemButton } from '@/components/action-items/DeleteActionItemButton';
-import { MissingActionItem } from '@/components/action-items/MissingActionItem';
 import { NextStepBar } from '@/components/action-items/NextStepBar';
 import { NextStepNotice } from '@/components/action-items/NextStepNotice';
 import { Timeline } from '@/components/action-items/Timeline';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SectionHeading } from '@/components/common/SectionHeading';
+import { MissingEntity } from '@/components/reports/MissingEntity';
 import { buildTimeline } from '@/domain/timeline';
 import { getNextStatus } from '@/domain/transitions';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -28,7 +28,7 @@ export function ActionItemDetailScreen({
 }: RootScreenProps<'ActionItemDetail'>): ReactElement {
   const { actionItemId } = route.params;
   const item = useAppSelector((state) => selectActionItemById(state, actionItemId));
-  if (item === undefined) return <MissingActionItem />;
+  if (item === undefined) return <MissingEntity name="Action item" />;
 
   const nextStatus = getNextStatus(item.status);
   const actions = (
@@ -53,8 +53,8 @@ export function ActionItemDetailScreen({
         <AssignmentList item={item} />
         <SectionHeading title="History and comments" />
         <Card style={styles.history}>
-          <Timeline events={buildTimeline(item)} collapsedCount={6} />
           <CommentComposer actionItemId={actionItemId} />
+          <Timeline events={buildTimeline(item)} collapsedCount={6} />
         </Card>
       </ScreenScrollView>
     </Screen>

@@ -101,7 +101,7 @@ describe('people', () => {
     await press('tab', /^People/);
     await press('button', /Maya Ortiz/);
     expect(screen.getByText(/first delete their 1 idea/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Remove person' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Remove person' })).toBeDisabled();
   });
 });
 

@@ -11,7 +11,7 @@ import { IdeasTab } from '@/components/reports/editor/IdeasTab';
 import { NoCriticismBanner } from '@/components/reports/editor/NoCriticismBanner';
 import { PeopleTab } from '@/components/reports/editor/PeopleTab';
 import { TimerButton } from '@/components/reports/editor/TimerButton';
-import { MissingReport } from '@/components/reports/MissingReport';
+import { MissingEntity } from '@/components/reports/MissingEntity';
 import { useListEndScroll } from '@/hooks/useListEndScroll';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -66,5 +66,9 @@ function ReportEditor({ report }: { report: Report }): ReactElement {
 
 export function ReportEditorScreen({ route }: RootScreenProps<'ReportEditor'>): ReactElement {
   const report = useAppSelector((state) => selectReportById(state, route.params.reportId));
-  return report ? <ReportEditor key={report.id} report={report} /> : <MissingReport />;
+  return report ? (
+    <ReportEditor key={report.id} report={report} />
+  ) : (
+    <MissingEntity name="Report" />
+  );
 }

@@ -8,10 +8,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ShareLinkSheet } from '@/components/links/ShareLinkSheet';
-import { MissingReport } from '@/components/reports/MissingReport';
+import { MissingEntity } from '@/components/reports/MissingEntity';
 import { ReportContents } from '@/components/reports/view/ReportContents';
 import type { IdeaGrouping } from '@/domain/ideaGroups';
 import { useExportPdf } from '@/hooks/useExportPdf';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectReportById } from '@/store/selectors/entities';
@@ -24,6 +25,7 @@ function ReportView({ report }: { report: Report }): ReactElement {
   const actionItems = useAppSelector((state) => selectActionItemsByReportId(state, reportId));
   const [grouping, setGrouping] = useState<IdeaGrouping>('order');
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
+  const isCompactWidth = useIsCompactWidth();
   const { isExporting, exportPdf } = useExportPdf(report, actionItems, grouping);
 
   const header = (
@@ -50,14 +52,14 @@ function ReportView({ report }: { report: Report }): ReactElement {
     <BottomBar>
       <Button
         label="Add action item"
-        icon="add"
+        icon={isCompactWidth ? undefined : 'add'}
         variant="secondary"
         onPress={() => navigation.navigate('ActionItemForm', { reportId })}
         style={styles.button}
       />
       <Button
         label="Export PDF"
-        icon="share-outline"
+        icon={isCompactWidth ? undefined : 'share-outline'}
         isLoading={isExporting}
         onPress={() => void exportPdf()}
         style={styles.button}
@@ -84,7 +86,7 @@ function ReportView({ report }: { report: Report }): ReactElement {
 
 export function ReportViewScreen({ route }: RootScreenProps<'ReportView'>): ReactElement {
   const report = useAppSelector((state) => selectReportById(state, route.params.reportId));
-  return report ? <ReportView report={report} /> : <MissingReport />;
+  return report ? <ReportView report={report} /> : <MissingEntity name="Report" />;
 }
 
 const styles = StyleSheet.create({

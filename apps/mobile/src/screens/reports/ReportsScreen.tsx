@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
-import { FloatingButton } from '@/components/common/FloatingButton';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/common/FloatingButton';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -40,7 +41,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
       return (
         <EmptyState
           illustration="search"
-          title="Nothing found"
+          title="No reports match"
           message="No title, problem or idea has all of those words. Try fewer."
         />
       );
@@ -48,11 +49,13 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
     if (loadStatus === 'loading') return <SkeletonList />;
     if (loadStatus === 'failed') {
       return (
-        <ErrorState
-          title="Your reports didn’t load"
-          message="Check your connection. You can still start a new report."
-          onRetry={refresh}
-        />
+        <View style={styles.error}>
+          <ErrorState
+            title="Couldn’t load your reports"
+            message="Check your connection. You can still start a new report."
+            onRetry={refresh}
+          />
+        </View>
       );
     }
     return (
@@ -105,3 +108,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flex: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/forms/DateField';
-import { TEXT_RULES } from '@/domain/reportFields';
 import { UNTITLED_REPORT_TITLE } from '@/domain/reportRules';
+import { TEXT_RULES } from '@/domain/reportSchemas';
 import { useUpdateReport } from '@/hooks/useUpdateReport';
 import { spacing } from '@/theme/layout';
 import type { Report } from '@/types/api';

@@ -5,14 +5,15 @@ import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Field } from '@/components/forms/Field';
-import { TEXT_RULES } from '@/domain/reportFields';
 import { getDeleteIdeaRefusal } from '@/domain/reportRules';
+import { TEXT_RULES } from '@/domain/reportSchemas';
 import { useDraftStore } from '@/hooks/useDraft';
 import { useIdeaActions } from '@/hooks/useIdeaActions';
 import { spacing } from '@/theme/layout';
 import type { Idea, Report } from '@/types/api';
 
 import { AutosavedTextField } from './AutosavedTextField';
+import { EditSheetFooter } from './EditSheetFooter';
 import { ParticipantPicker } from './ParticipantPicker';
 import { SectionPicker } from './SectionPicker';
 
@@ -42,18 +43,13 @@ export function IdeaSheet({ report, idea, onMove, onClose }: IdeaSheetProps): Re
       title="Edit idea"
       onClose={onClose}
       footer={
-        <View style={styles.row}>
-          <Button
-            label="Delete"
-            aria-label="Delete idea"
-            icon="trash-outline"
-            variant="dangerSecondary"
-            isDisabled={deleteRefusal !== undefined}
-            onPress={deleteAndClose}
-            style={styles.fill}
-          />
-          <Button label="Done" onPress={onClose} style={styles.fill} />
-        </View>
+        <EditSheetFooter
+          deleteLabel="Delete"
+          entityName="idea"
+          isDeleteDisabled={deleteRefusal !== undefined}
+          onDelete={deleteAndClose}
+          onDone={onClose}
+        />
       }
     >
       <AutosavedTextField

@@ -61,7 +61,7 @@ export function IdeasTab({ report, listProps, onAddPeople }: IdeasTabProps): Rea
       <EmptyState
         illustration="ideas"
         title="Ready for the first idea"
-        message={problem || 'Tap a name, type what they said and press Add.'}
+        message={problem || 'Tap a name, type what they said and tap Add.'}
       />
     );
   }

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     gap: 1,
+    paddingHorizontal: 2,
     paddingTop: 3,
     paddingBottom: 1,
     borderWidth: 1,

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
-import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { ColorPicker } from '@/components/forms/ColorPicker';
-import { TEXT_RULES } from '@/domain/reportFields';
 import { getDeleteParticipantRefusal, getRenameParticipantError } from '@/domain/reportRules';
+import { TEXT_RULES } from '@/domain/reportSchemas';
 import { useDraftStore } from '@/hooks/useDraft';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import type { Participant, Report } from '@/types/api';
 
 import { AutosavedTextField } from './AutosavedTextField';
+import { EditSheetFooter } from './EditSheetFooter';
 
 interface ParticipantSheetProps {
   report: Report;
@@ -41,7 +41,15 @@ export function ParticipantSheet({
       isVisible
       title="Edit person"
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={
+        <EditSheetFooter
+          deleteLabel="Remove"
+          entityName="person"
+          isDeleteDisabled={deleteRefusal !== undefined}
+          onDelete={removeParticipant}
+          onDone={onClose}
+        />
+      }
     >
       <AutosavedTextField
         label="Name"
@@ -64,10 +72,8 @@ export function ParticipantSheet({
           void enqueueMutation({ type: 'participant/update', ...ids, changes: { color } })
         }
       />
-      {deleteRefusal ? (
+      {deleteRefusal && (
         <Notice tone="neutral" icon="information-circle-outline" message={deleteRefusal} />
-      ) : (
-        <Button label="Remove person" variant="dangerSecondary" onPress={removeParticipant} />
       )}
     </BottomSheet>
   );

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
-import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/forms/TextField';
-import { TEXT_RULES } from '@/domain/reportFields';
 import { getSectionLabelError } from '@/domain/reportRules';
+import { TEXT_RULES } from '@/domain/reportSchemas';
 import { normalizeLine } from '@/domain/text';
 import { useUpdateReport } from '@/hooks/useUpdateReport';
 import type { Report } from '@/types/api';
+
+import { EditSheetFooter } from './EditSheetFooter';
 
 interface SectionSheetProps {
   report: Report;
@@ -23,13 +24,13 @@ export function SectionSheet({ report, label, onClose }: SectionSheetProps): Rea
   const otherLabels = report.sections.filter((section) => section !== label);
   const error = getSectionLabelError(otherLabels, newLabel);
 
-  function saveAndClose(): void {
-    onClose();
-    if (error !== undefined || newLabel === label) return;
-    void updateReport({
+  async function saveAndClose(): Promise<void> {
+    const isRenamed = error === undefined && newLabel !== label;
+    const changes = {
       sections: report.sections.map((section) => (section === label ? newLabel : section)),
       sectionRenames: [{ from: label, to: newLabel }],
-    });
+    };
+    if (!isRenamed || (await updateReport(changes))) onClose();
   }
 
   function removeSection(): void {
@@ -38,18 +39,29 @@ export function SectionSheet({ report, label, onClose }: SectionSheetProps): Rea
   }
 
   return (
-    <BottomSheet isVisible title="Edit section" onClose={saveAndClose}>
+    <BottomSheet
+      isVisible
+      title="Edit section"
+      onClose={() => void saveAndClose()}
+      footer={
+        <EditSheetFooter
+          deleteLabel="Remove"
+          entityName="section"
+          isDoneDisabled={error !== undefined}
+          onDelete={removeSection}
+          onDone={() => void saveAndClose()}
+        />
+      }
+    >
       <TextField
         label="Section name"
         value={text}
         error={error}
-        hint="Its ideas follow a new name. If you remove it, they stay without a section."
+        hint="Renaming keeps its ideas. Removing it leaves them without a section."
         characterLimit={TEXT_RULES.sectionLabel.maxLength}
         onChangeText={setText}
         returnKeyType="done"
       />
-      <Button label="Done" isDisabled={error !== undefined} onPress={saveAndClose} />
-      <Button label="Remove section" variant="dangerSecondary" onPress={removeSection} />
     </BottomSheet>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { TEXT_RULES } from '@/domain/reportFields';
 import { getSectionLabelError, MAX_SECTION_COUNT, SECTION_SETS } from '@/domain/reportRules';
+import { TEXT_RULES } from '@/domain/reportSchemas';
 import { normalizeLine } from '@/domain/text';
 import { useEntryDraft } from '@/hooks/useEntryDraft';
 import { useUpdateReport } from '@/hooks/useUpdateReport';

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Text } from '@/components/common/Text';
 import {
   extendCountdown,
   formatRemainingTime,
-  MS_PER_MINUTE,
   startCountdown,
   toggleCountdown,
   type Countdown,
@@ -48,7 +48,7 @@ function TimerControls({ countdown, onChange }: TimerControlsProps): ReactElemen
           aria-label="Add 1 minute"
           icon="add"
           variant="secondary"
-          onPress={() => onChange(extendCountdown(countdown, MS_PER_MINUTE, Date.now()))}
+          onPress={() => onChange(extendCountdown(countdown, millisecondsInMinute, Date.now()))}
           style={styles.cell}
         />
         <Button
@@ -81,7 +81,7 @@ export function TimerSheet({ countdown, onChange, onClose }: TimerSheetProps): R
                 label={`${minutes} min`}
                 variant="secondary"
                 onPress={() => {
-                  onChange(startCountdown(minutes * MS_PER_MINUTE, Date.now()));
+                  onChange(startCountdown(minutes * millisecondsInMinute, Date.now()));
                   onClose();
                 }}
                 style={styles.cell}

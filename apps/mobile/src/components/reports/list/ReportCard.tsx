@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { IconCaption } from '@/components/common/IconCaption';
 import { Text } from '@/components/common/Text';
 import { countDoneItems, formatActionItemProgress } from '@/domain/actionItemProgress';
 import { formatRecentCalendarDate } from '@/domain/dates';
@@ -25,17 +25,6 @@ interface ReportCardProps
   onPress: () => void;
 }
 
-function Fact({ icon, text }: { icon?: IconName; text: string }): ReactElement {
-  return (
-    <View style={styles.fact}>
-      {icon && <Icon name={icon} size={14} color="textSecondary" />}
-      <Text variant="caption" color="textSecondary">
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 export function ReportCard({ report, matchingIdeas, ...cardProps }: ReportCardProps): ReactElement {
   const { colors } = useTheme();
   const actionItems = useAppSelector((state) => selectActionItemsByReportId(state, report.id));
@@ -51,7 +40,7 @@ export function ReportCard({ report, matchingIdeas, ...cardProps }: ReportCardPr
   return (
     <Card aria-label={label.join(', ')} style={styles.card} {...cardProps}>
       <View style={styles.titleRow}>
-        <Text variant="subheading" numberOfLines={2} style={styles.title}>
+        <Text variant="subheading" numberOfLines={4} style={styles.title}>
           {report.title}
         </Text>
         <ReportStatusBadge status={report.status} />
@@ -67,17 +56,19 @@ export function ReportCard({ report, matchingIdeas, ...cardProps }: ReportCardPr
           {report.participants.slice(0, avatarCount).map(({ id, name, color }) => (
             <Avatar key={id} name={name} color={color} />
           ))}
-          {overflowCount > 0 && <Fact text={` +${overflowCount}`} />}
+          {overflowCount > 0 && (
+            <Text variant="caption" color="textSecondary">{` +${overflowCount}`}</Text>
+          )}
         </View>
         <View style={styles.facts}>
-          <Fact icon="bulb-outline" text={ideaCountText} />
+          <IconCaption icon="bulb-outline" text={ideaCountText} />
           {actionItems.length > 0 && (
-            <Fact
+            <IconCaption
               icon="checkmark-circle-outline"
               text={`${countDoneItems(actionItems)}/${actionItems.length}`}
             />
           )}
-          <Fact text={dateText} />
+          <IconCaption icon="calendar-clear-outline" text={dateText} />
         </View>
       </View>
       {firstMatch && (
@@ -108,6 +99,6 @@ const styles = StyleSheet.create({
   },
   avatars: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+
   match: { gap: 2, padding: 10, borderRadius: radii.control },
 });

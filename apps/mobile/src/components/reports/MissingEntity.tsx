@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { RETENTION_DAYS } from '@/domain/deletedEntries';
 
-export function MissingReport(): ReactElement {
+export function MissingEntity({ name }: { name: 'Report' | 'Action item' }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader title="Report" hasBackButton />}>
+    <Screen header={<ScreenHeader title={name} hasBackButton />}>
       <EmptyState
         illustration="trash"
-        title="This report is no longer here"
-        message="If it was deleted in the last 30 days, you can restore it."
+        title={`This ${name.toLowerCase()} is no longer here`}
+        message={`If it was deleted in the last ${RETENTION_DAYS} days, you can restore it.`}
         action={{
           label: 'Open Recently deleted',
           onPress: () => navigation.navigate('RecentlyDeleted'),
