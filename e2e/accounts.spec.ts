@@ -5,13 +5,12 @@ import { getData } from '../dev/api/client';
 import { createReport } from '../dev/api/reports';
 import { extractCode } from '../dev/smtp/Inbox';
 import { blockApi, openTab, signIn } from './support/app';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'copper kettle harbor';
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+const pressButton = (page: Page, name: string) => getButton(page, name).click();
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 async function expectSignInScreen(page: Page) {

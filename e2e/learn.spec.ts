@@ -85,6 +85,24 @@ test('an article that was read to its end is marked as finished', async ({ page,
   );
 });
 
+test('an article is marked as finished on opening only if it fits the screen', async ({
+  page,
+  account,
+}) => {
+  const getArticleRow = (title: string) => page.getByRole('button', { name: title });
+  await signIn(page, account);
+  await openTab(page, 'Learn');
+
+  await getArticleRow('Grouping ideas').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.setViewportSize({ width: 390, height: 3000 });
+  await getArticleRow('Framing the problem').click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(getArticleRow('Framing the problem')).toContainText('Finished');
+  await expect(getArticleRow('Grouping ideas')).toContainText('min read');
+});
+
 test('the video plays after a failed load is retried', async ({ page, account }) => {
   await signIn(page, account);
   await openTab(page, 'Learn');

@@ -19,16 +19,16 @@ const IDEAS_BY_NAME = {
 
 /** The taps of each chapter, paced for a viewer. */
 export function buildChapterActions(page: Page): Record<ChapterId, () => Promise<void>> {
-  const pause = (): Promise<void> => page.waitForTimeout(READING_PAUSE_MS);
+  const pauseForReading = (): Promise<void> => page.waitForTimeout(READING_PAUSE_MS);
   const getTab = (name: string): Locator => page.getByRole('tab', { name });
 
-  async function tap(target: Locator): Promise<void> {
+  async function tapControl(target: Locator): Promise<void> {
     await target.tap();
     await page.waitForTimeout(TAP_PAUSE_MS);
   }
 
   const tapButton = (name: string): Promise<void> =>
-    tap(page.getByRole('button', { name, exact: true }));
+    tapControl(page.getByRole('button', { name, exact: true }));
 
   async function typeText(fieldName: string, text: string): Promise<void> {
     const field = page.getByRole('textbox', { name: fieldName, exact: true });
@@ -42,75 +42,75 @@ export function buildChapterActions(page: Page): Record<ChapterId, () => Promise
     await page.waitForTimeout(TAP_PAUSE_MS);
     await drag.release();
     await page.waitForTimeout(TAP_PAUSE_MS);
-    await tap(getStatusTile(page, toStatus));
+    await tapControl(getStatusTile(page, toStatus));
   }
 
   return {
     async createReport() {
-      await pause();
+      await pauseForReading();
       await tapButton('New report');
       await typeText('Title', 'Fewer picking errors');
       await typeText(
         'Problem statement',
         'One order in 40 ships with a wrong item. How could we halve that?',
       );
-      await pause();
+      await pauseForReading();
     },
     async addPeople() {
-      await tap(getTab('People'));
+      await tapControl(getTab('People'));
       for (const name of Object.keys(IDEAS_BY_NAME)) {
         await typeText('Name', name);
         await tapButton('Add person');
       }
-      await pause();
+      await pauseForReading();
     },
     async addIdeas() {
-      await tap(getTab('Ideas'));
+      await tapControl(getTab('Ideas'));
       for (const [name, idea] of Object.entries(IDEAS_BY_NAME)) {
-        await tap(page.getByRole('radio', { name }));
+        await tapControl(page.getByRole('radio', { name }));
         await typeText('New idea', idea);
         await tapButton('Add idea');
       }
-      await pause();
+      await pauseForReading();
     },
     async viewReport() {
-      await pause();
+      await pauseForReading();
       await tapButton('Mark complete');
-      await pause();
-      await pause();
-      await tap(getTab('By person'));
-      await pause();
+      await pauseForReading();
+      await pauseForReading();
+      await tapControl(getTab('By person'));
+      await pauseForReading();
     },
     async addActionItem() {
       await tapButton(`Turn into an action item: ${CHOSEN_IDEA}`);
-      await pause();
+      await pauseForReading();
       await typeText('Assignees', 'Jo Park <jo@example.com>,');
-      await pause();
+      await pauseForReading();
       await tapButton('Save');
-      await pause();
+      await pauseForReading();
     },
     async startWork() {
       await tapButton('Back');
-      await tap(getTab('Board'));
-      await tap(getCard(getColumn(page, 'todo'), CHOSEN_IDEA));
+      await tapControl(getTab('Board'));
+      await tapControl(getCard(getColumn(page, 'todo'), CHOSEN_IDEA));
       await tapButton('Mark acknowledged');
       await tapButton('Back');
       await dragCard('todo', 'in_progress');
     },
     async reviewWork() {
-      await pause();
+      await pauseForReading();
       await dragCard('in_progress', 'in_review');
-      await tap(getCard(getColumn(page, 'in_review'), CHOSEN_IDEA));
-      await pause();
+      await tapControl(getCard(getColumn(page, 'in_review'), CHOSEN_IDEA));
+      await pauseForReading();
     },
     async finishWork() {
       await tapButton('Move to Done');
-      await tap(page.getByRole('alertdialog').getByRole('button', { name: 'Move to Done' }));
+      await tapControl(page.getByRole('alertdialog').getByRole('button', { name: 'Move to Done' }));
       await expect(page.getByText('Award earned')).toBeVisible();
-      await pause();
+      await pauseForReading();
       await tapButton('Back');
-      await tap(getTab('Awards'));
-      await pause();
+      await tapControl(getTab('Awards'));
+      await pauseForReading();
     },
   };
 }

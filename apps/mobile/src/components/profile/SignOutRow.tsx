@@ -4,7 +4,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ListRow } from '@/components/common/ListRow';
 import { formatCount } from '@/domain/text';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectPendingCount, selectUnsavedChangeCount } from '@/store/selectors/sync';
+import { selectPendingCount, selectUnsavedChanges } from '@/store/selectors/sync';
 import { signOut } from '@/store/thunks/session';
 
 function describeSignOut(pendingCount: number, unsavedChangeCount: number): string {
@@ -14,14 +14,14 @@ function describeSignOut(pendingCount: number, unsavedChangeCount: number): stri
   }
   const warning = `${formatCount(lostCount, 'unsent change')} will be lost.`;
   return pendingCount > 0
-    ? `${warning} To keep your work, stay signed in until you’re back online.`
+    ? `${warning} To keep your work, stay signed in until it has synced.`
     : `${warning} You can copy the text from Unsaved changes first.`;
 }
 
 export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const pendingCount = useAppSelector(selectPendingCount);
-  const unsavedChangeCount = useAppSelector(selectUnsavedChangeCount);
+  const unsavedChangeCount = useAppSelector(selectUnsavedChanges).length;
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentChanges = pendingCount + unsavedChangeCount > 0;
 

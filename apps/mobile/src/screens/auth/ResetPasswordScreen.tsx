@@ -21,7 +21,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
   const [step, setStep] = useState<ResetStep>({ name: 'email', email: route.params?.email ?? '' });
   const stepNumber = STEP_NAMES.indexOf(step.name) + 1;
   const stepLabel = `Step ${stepNumber} of ${STEP_NAMES.length}`;
-  const restart = (): void => setStep({ name: 'email', email: step.email });
+  const restartReset = (): void => setStep({ name: 'email', email: step.email });
 
   return (
     <Screen header={<ScreenHeader title="Reset password" hasBackButton />}>
@@ -45,11 +45,11 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
           <ResetCodeStep
             email={step.email}
             onCodeAccepted={(code) => setStep({ name: 'password', email: step.email, code })}
-            onChangeEmail={restart}
+            onChangeEmail={restartReset}
           />
         )}
         {step.name === 'password' && (
-          <ResetPasswordStep email={step.email} code={step.code} onCodeExpired={restart} />
+          <ResetPasswordStep email={step.email} code={step.code} onCodeExpired={restartReset} />
         )}
       </ScreenScrollView>
     </Screen>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
@@ -29,6 +29,7 @@ function isScrolledToEnd({
 
 export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>): ReactElement {
   const [readArticleIds, setReadArticleIds] = usePreference('readArticleIds');
+  const { height: windowHeight } = useWindowDimensions();
   const articleIndex = ARTICLES.findIndex(({ id }) => id === route.params.articleId);
   const article = ARTICLES[articleIndex];
   const nextArticle = ARTICLES[articleIndex + 1];
@@ -41,6 +42,10 @@ export function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>)
   return (
     <Screen header={<ScreenHeader title="Learnings" hasBackButton />}>
       <ScreenScrollView
+        // On a tablet the whole article can fit, and then it never scrolls.
+        onContentSizeChange={(_, contentHeight) => {
+          if (contentHeight <= windowHeight) markRead();
+        }}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => {
           if (isScrolledToEnd(nativeEvent)) markRead();

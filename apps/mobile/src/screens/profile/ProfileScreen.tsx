@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { VerifyEmailCard } from '@/components/auth/VerifyEmailCard';
 import { Card } from '@/components/common/Card';
@@ -18,7 +17,6 @@ import type { TabScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/selectors/entities';
 import { selectUnsavedChangeCount } from '@/store/selectors/sync';
-import { spacing } from '@/theme/layout';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement | null {
   const user = useAppSelector(selectCurrentUser);
@@ -32,10 +30,10 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         <IdentityCard user={user} />
         <VerifyEmailCard />
 
-        <SectionHeading title="Preferences" style={styles.heading} />
+        <SectionHeading title="Preferences" />
         <PreferencesCard user={user} />
 
-        <SectionHeading title="Your work" style={styles.heading} />
+        <SectionHeading title="Your work" />
         <Card isPadded={false}>
           <ListRow
             icon="cloud-offline-outline"
@@ -57,7 +55,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           />
         </Card>
 
-        <SectionHeading title="Account" style={styles.heading} />
+        <SectionHeading title="Account" />
         <Card isPadded={false}>
           <ListRow
             icon="key-outline"
@@ -78,7 +76,3 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { marginTop: spacing.sm },
-});
