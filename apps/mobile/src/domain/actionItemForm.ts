@@ -5,6 +5,7 @@ import { LIMITS } from '@/types/limits.generated';
 
 import { commitAssigneeText } from './assignees';
 import { createTextSchema } from './fieldSchemas';
+import { normalizeLine, truncateText } from './text';
 
 const assigneeListSchema = z.object({
   entries: z.array(z.object({ email: z.string(), name: z.string().nullable() })),
@@ -41,6 +42,20 @@ export const actionItemFormSchema = formValuesSchema.extend({
 
 export type ActionItemFormValues = z.input<typeof actionItemFormSchema>;
 export type ActionItemFields = z.output<typeof actionItemFormSchema>;
+
+export function getTitleFromIdea(ideaText: string): string {
+  return truncateText(normalizeLine(ideaText), LIMITS.ActionItemCreate.title.maxLength);
+}
+
+/** An idea that is too long for the title also fills the description, so that none of it is lost. */
+export function createActionItemFields(
+  ideaText: string,
+  reportId: string | null,
+): ActionItemFields {
+  const title = getTitleFromIdea(ideaText);
+  const description = title === normalizeLine(ideaText) ? '' : ideaText;
+  return { title, description, dueDate: null, reportId, assignees: [] };
+}
 
 export function getActionItemFields(item: ActionItem): ActionItemFields {
   const { title, description, dueDate, reportId, assignments } = item;

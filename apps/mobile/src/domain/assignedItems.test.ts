@@ -11,7 +11,21 @@ it('sorts open work first, by due date, with undated work last', () => {
     buildAssignedItem({ id: 'february', status: 'todo', dueDate: '2027-02-01' }),
   ];
 
-  const sortedIds = sortAssignedItems(items).map(({ id }) => id);
+  const sortedIds = sortAssignedItems(items, new Set()).map(({ id }) => id);
 
   expect(sortedIds).toEqual(['february', 'march', 'undated', 'review', 'done']);
+});
+
+it.each([
+  [[], ['open', 'finished']],
+  [['finished'], ['finished', 'open']],
+])('sorts finished work last unless it is pinned: pinnedIds=%j', (pinnedIds, expectedIds) => {
+  const items = [
+    buildAssignedItem({ id: 'finished', workFinishedAt: '2027-01-05T09:00:00Z' }),
+    buildAssignedItem({ id: 'open' }),
+  ];
+
+  const sortedIds = sortAssignedItems(items, new Set(pinnedIds)).map(({ id }) => id);
+
+  expect(sortedIds).toEqual(expectedIds);
 });

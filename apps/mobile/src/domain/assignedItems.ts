@@ -4,16 +4,22 @@ import { isWithAssignees } from './reminders';
 
 const LAST_DATE = '9999-12-31';
 
-function getStatusRank({ status }: AssignedItem): number {
-  if (isWithAssignees(status)) return 0;
-  return status === 'in_review' ? 1 : 2;
+export function isAwaitingWork({ status, workFinishedAt }: AssignedItem): boolean {
+  return isWithAssignees(status) && workFinishedAt === null;
 }
 
-/** Open work first, by due date. Finishing an item keeps its index, so it stays in view. */
-export function sortAssignedItems(items: AssignedItem[]): AssignedItem[] {
+/** Open work first, by due date. `pinnedIds` count as open, so that they keep their index. */
+export function sortAssignedItems(
+  items: AssignedItem[],
+  pinnedIds: ReadonlySet<string>,
+): AssignedItem[] {
+  function getRank(item: AssignedItem): number {
+    if (item.status === 'done') return 2;
+    return isAwaitingWork(item) || pinnedIds.has(item.id) ? 0 : 1;
+  }
   return [...items].sort(
     (first, second) =>
-      getStatusRank(first) - getStatusRank(second) ||
+      getRank(first) - getRank(second) ||
       (first.dueDate ?? LAST_DATE).localeCompare(second.dueDate ?? LAST_DATE),
   );
 }

@@ -2,7 +2,7 @@ import type { Participant, Report } from '@/types/api';
 import { LIMITS } from '@/types/limits.generated';
 
 import { getTextError, TEXT_RULES, type TextRule } from './reportSchemas';
-import { formatCount } from './text';
+import { formatCount, normalizeText } from './text';
 
 export const UNTITLED_REPORT_TITLE = 'Untitled brainstorm';
 const MAX_IDEA_COUNT = LIMITS.Report.ideas.maxItems;
@@ -91,7 +91,10 @@ export function getSectionLabelError(
     : getTextError(label, TEXT_RULES.sectionLabel);
 }
 
-export function getCompleteRefusal(report: Report): string | undefined {
+/** `pendingIdeaText` is typed into the add bar but not added yet. */
+export function getCompleteRefusal(report: Report, pendingIdeaText: string): string | undefined {
+  if (normalizeText(pendingIdeaText) !== '')
+    return 'One idea is still being typed. Add it or clear it first.';
   return report.ideas.length === 0
     ? 'Add at least one idea before you mark the report complete.'
     : undefined;

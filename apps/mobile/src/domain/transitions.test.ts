@@ -22,7 +22,7 @@ it('refuses a send back whose comment is only whitespace', () => {
 });
 
 it.each([
-  ['todo', false, 'in_progress', 'tap Mark acknowledged'],
+  ['todo', false, 'in_progress', 'Acknowledge it once an assignee replies'],
   ['todo', true, 'done', 'Move it to In Progress first.'],
   ['in_progress', true, 'done', 'Move it to In Review first.'],
   ['in_review', true, 'todo', 'can’t go back to To Do'],

@@ -20,6 +20,10 @@ export function getNextStatus(status: ActionItemStatus): ActionItemStatus | null
   return STATUSES[STATUSES.indexOf(status) + 1] ?? null;
 }
 
+export function needsAcknowledgement(item: MoveSource): boolean {
+  return item.status === 'todo' && !item.acknowledged;
+}
+
 export function isSendBack(fromStatus: ActionItemStatus, toStatus: ActionItemStatus): boolean {
   return fromStatus === 'in_review' && toStatus === 'in_progress';
 }
@@ -39,8 +43,8 @@ export function getMoveRefusal(item: MoveSource, toStatus: ActionItemStatus): st
   if (toStatus === 'todo') {
     return 'Work has started, so it can’t go back to To Do.';
   }
-  if (item.status === 'todo' && !item.acknowledged) {
-    return 'Not acknowledged yet. Once the assignee replies, open it and tap Mark acknowledged.';
+  if (needsAcknowledgement(item)) {
+    return 'Not acknowledged yet. Acknowledge it once an assignee replies.';
   }
   if (toStatus === nextStatus || isSendBack(item.status, toStatus)) {
     return null;

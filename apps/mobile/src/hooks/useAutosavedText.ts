@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { TextRule } from '@/domain/reportSchemas';
 
@@ -35,35 +35,37 @@ export function useAutosavedText({
   const [draft, setDraft] = useDraft(draftKey);
   const draftStore = useDraftStore();
   const hasDraft = draft !== '';
-  const text = hasDraft ? draft.slice(DRAFT_PREFIX.length) : savedValue;
+  // Showing the saved value during editing would remove a space that was just typed.
+  const [typedText, setTypedText] = useState(savedValue);
+  const savedText = rule.schema.safeParse(typedText).data === savedValue ? typedText : savedValue;
+  const text = hasDraft ? draft.slice(DRAFT_PREFIX.length) : savedText;
   const result = rule.schema.safeParse(text);
   const error = result.success ? getValueError?.(result.data) : result.error.issues[0]?.message;
 
   const isDraftCurrent = (): boolean => hasDraft && draftStore.getDraft(draftKey) === draft;
 
-  async function saveDraft(isEditingFinished: boolean): Promise<void> {
+  async function saveDraft(): Promise<void> {
     if (!isDraftCurrent() || !result.success || error !== undefined) return;
     const value = result.data;
     if (value !== savedValue && !(await onSave(value))) return;
-    // Showing the saved value during editing would remove a space that was just typed.
-    const canShowSavedValue = isEditingFinished || text === value;
-    if (canShowSavedValue && isDraftCurrent()) setDraft('');
+    if (isDraftCurrent()) setDraft('');
   }
 
-  const onSaveDue = useEffectEvent((isEditingFinished: boolean) => {
-    void saveDraft(isEditingFinished);
-  });
+  const onSaveDue = useEffectEvent(() => void saveDraft());
   useEffect(() => {
     if (draft === '') return undefined;
-    const timeoutId = setTimeout(() => onSaveDue(false), SAVE_DELAY_MS);
+    const timeoutId = setTimeout(() => onSaveDue(), SAVE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [draft]);
-  useEffect(() => () => onSaveDue(true), []);
+  useEffect(() => () => onSaveDue(), []);
 
   return {
     value: text,
     error: hasDraft ? error : undefined,
-    onChangeText: (nextText) => setDraft(DRAFT_PREFIX + nextText),
-    onBlur: () => void saveDraft(true),
+    onChangeText: (nextText) => {
+      setTypedText(nextText);
+      setDraft(DRAFT_PREFIX + nextText);
+    },
+    onBlur: () => void saveDraft(),
   };
 }

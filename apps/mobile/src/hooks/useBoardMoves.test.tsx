@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { selectActionItems } from '@/store/selectors/entities';
@@ -39,4 +39,18 @@ it('refuses the drop of an item that was deleted during the drag', async () => {
 
   expect(await dropCard({ itemId: item.id, toListId: 'todo', beforeId: null })).toBe(false);
   expect(selectCurrentToast(store.getState())?.message).toBe('This action item was deleted.');
+});
+
+it('offers to acknowledge and move an item whose drop on In Progress was refused', async () => {
+  const item = buildActionItem();
+  const { store, dropCard } = renderBoardMoves([item]);
+  await act(() => dropCard({ itemId: item.id, toListId: 'in_progress', beforeId: null }));
+
+  await act(async () => selectCurrentToast(store.getState())?.action?.onPress());
+
+  await waitFor(() =>
+    expect(selectActionItems(store.getState())).toMatchObject([
+      { acknowledged: true, status: 'in_progress' },
+    ]),
+  );
 });

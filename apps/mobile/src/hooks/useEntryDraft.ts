@@ -22,11 +22,14 @@ export function useEntryDraft(draftKey: string): EntryDraft {
   const [error, setError] = useState<string>();
   const draftStore = useDraftStore();
   const isSavingRef = useRef(false);
+  // The second half of a double tap finds the field empty, which is not an input error.
+  const isClearedBySaveRef = useRef(false);
 
   return {
     text,
     error,
     changeText: (nextText) => {
+      isClearedBySaveRef.current = false;
       setText(nextText);
       setError(undefined);
     },
@@ -34,6 +37,7 @@ export function useEntryDraft(draftKey: string): EntryDraft {
       if (isSavingRef.current) return;
       // iOS applies an autocorrection and submits in one batch, so the rendered text can be stale.
       const submittedText = draftStore.getDraft(draftKey);
+      if (submittedText === '' && isClearedBySaveRef.current) return;
       const value = parse(submittedText);
       const validationError = getError(value);
       setError(validationError);
@@ -44,6 +48,7 @@ export function useEntryDraft(draftKey: string): EntryDraft {
       // Whatever was typed during the save starts the next entry.
       const latestText = draftStore.getDraft(draftKey);
       if (isSaved && latestText.startsWith(submittedText)) {
+        isClearedBySaveRef.current = true;
         setText(latestText.slice(submittedText.length));
       }
     },

@@ -1,6 +1,11 @@
 import { useCallback, useState } from 'react';
 
-import { getMoveRefusal, isSendBack } from '@/domain/transitions';
+import {
+  getMoveRefusal,
+  isSendBack,
+  needsAcknowledgement,
+  STATUS_LABELS,
+} from '@/domain/transitions';
 import { useAppStore } from '@/store/hooks';
 import { selectActionItemById } from '@/store/selectors/entities';
 import type { ActionItem, ActionItemStatus } from '@/types/api';
@@ -39,8 +44,23 @@ export function useMoveActionItem(): {
         const item = selectActionItemById(store.getState(), actionItemId);
         const refusal = item ? getMoveRefusal(item, toStatus) : 'This action item was deleted.';
         if (refusal === null) return item;
-        showToast({ message: refusal, tone: 'error' });
+        const canAcknowledge = item && needsAcknowledgement(item) && toStatus === 'in_progress';
+        const action = { label: 'Acknowledge', onPress: () => void acknowledgeAndMove() };
+        showToast({ message: refusal, tone: 'error', action: canAcknowledge ? action : undefined });
         return undefined;
+      }
+
+      async function acknowledgeAndMove(): Promise<void> {
+        const isAcknowledged = await enqueueMutation({
+          type: 'actionItem/acknowledge',
+          actionItemId,
+        });
+        if (isAcknowledged && (await saveMove())) {
+          showToast({
+            message: `Acknowledged and moved to ${STATUS_LABELS[toStatus]}`,
+            tone: 'success',
+          });
+        }
       }
 
       async function saveMove(comment?: string): Promise<boolean> {

@@ -9,7 +9,6 @@ import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { isWithAssignees } from '@/domain/reminders';
 import { buildCommentTimeline } from '@/domain/timeline';
-import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { spacing } from '@/theme/layout';
 import type { AssignedItem } from '@/types/api';
 
@@ -17,9 +16,13 @@ import { DueBadge } from './DueBadge';
 import { StatusBadge } from './StatusBadge';
 import { Timeline } from './Timeline';
 
-export function AssignedItemCard({ item }: { item: AssignedItem }): ReactElement {
-  const enqueueMutation = useEnqueueMutation();
-  const { id, title, description, status, dueDate, comments, assignorName } = item;
+interface AssignedItemCardProps {
+  item: AssignedItem;
+  onFinishWork: () => void;
+}
+
+export function AssignedItemCard({ item, onFinishWork }: AssignedItemCardProps): ReactElement {
+  const { title, description, status, dueDate, comments, assignorName } = item;
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="subheading">
@@ -55,7 +58,7 @@ export function AssignedItemCard({ item }: { item: AssignedItem }): ReactElement
             icon="flag-outline"
             label="Work finished"
             aria-label={`Work finished: ${title}`}
-            onPress={() => enqueueMutation({ type: 'assignedItem/finishWork', actionItemId: id })}
+            onPress={onFinishWork}
           />
         ) : (
           <Notice

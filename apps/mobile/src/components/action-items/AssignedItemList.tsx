@@ -1,9 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
 import { sortAssignedItems } from '@/domain/assignedItems';
+import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useAppSelector } from '@/store/hooks';
 import { selectAssignedItems } from '@/store/selectors/entities';
 import { SCREEN_PADDING, spacing } from '@/theme/layout';
@@ -12,11 +13,22 @@ import { AssignedItemCard } from './AssignedItemCard';
 
 export function AssignedItemList({ email }: { email: string }): ReactElement {
   const items = useAppSelector(selectAssignedItems);
-  const sortedItems = useMemo(() => sortAssignedItems(items), [items]);
+  // An item that moved away on "Work finished" would put the next one under a double tap.
+  const [finishedIds, setFinishedIds] = useState<ReadonlySet<string>>(new Set());
+  const sortedItems = useMemo(() => sortAssignedItems(items, finishedIds), [finishedIds, items]);
+  const enqueueMutation = useEnqueueMutation();
+
+  function finishWork(actionItemId: string): void {
+    setFinishedIds(new Set(finishedIds).add(actionItemId));
+    void enqueueMutation({ type: 'assignedItem/finishWork', actionItemId });
+  }
+
   return (
     <FlatList
       data={sortedItems}
-      renderItem={({ item }) => <AssignedItemCard item={item} />}
+      renderItem={({ item }) => (
+        <AssignedItemCard item={item} onFinishWork={() => finishWork(item.id)} />
+      )}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListEmptyComponent={

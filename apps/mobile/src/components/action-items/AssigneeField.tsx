@@ -74,10 +74,6 @@ export function AssigneeField({ control, hint }: AssigneeFieldProps): ReactEleme
           )
         }
       />
-      <AssigneeSuggestions
-        list={list}
-        onSelect={(assignee) => changeList([...list.entries, assignee], '')}
-      />
       {list.entries.length > 0 && (
         <View style={styles.chips}>
           {list.entries.map((entry) => (
@@ -90,6 +86,10 @@ export function AssigneeField({ control, hint }: AssigneeFieldProps): ReactEleme
           ))}
         </View>
       )}
+      <AssigneeSuggestions
+        list={list}
+        onSelect={(assignee) => changeList([...list.entries, assignee], '')}
+      />
       {editedAssignee && <AssigneeNameSheet assignee={editedAssignee} onClose={renameAssignee} />}
     </View>
   );

@@ -31,6 +31,7 @@ export function AssigneeSuggestions({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       {suggestions.map((assignee) => (
@@ -47,5 +48,7 @@ export function AssigneeSuggestions({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm },
+  // The chips scroll out at the edge of the card, not at its padding.
+  scrollView: { marginHorizontal: -spacing.lg },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

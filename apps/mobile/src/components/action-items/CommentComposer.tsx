@@ -1,33 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/forms/TextField';
 import { commentSchema, MAX_COMMENT_LENGTH } from '@/domain/commentSchema';
 import { createId } from '@/domain/ids';
-import { useDraft } from '@/hooks/useDraft';
+import { normalizeText } from '@/domain/text';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
+import { useEntryDraft } from '@/hooks/useEntryDraft';
 import { spacing } from '@/theme/layout';
 
 export function CommentComposer({ actionItemId }: { actionItemId: string }): ReactElement {
   const enqueueMutation = useEnqueueMutation();
-  const [draft, setDraft] = useDraft(`comment:${actionItemId}`);
-  const [error, setError] = useState<string>();
-  const [isSaving, setIsSaving] = useState(false);
+  const draft = useEntryDraft(`comment:${actionItemId}`);
 
-  async function addComment(): Promise<void> {
-    const result = commentSchema.safeParse({ comment: draft });
-    setError(result.error?.issues[0]?.message);
-    if (!result.success) return;
-    setIsSaving(true);
-    const isSaved = await enqueueMutation({
-      type: 'actionItem/comment',
-      actionItemId,
-      commentId: createId(),
-      text: result.data.comment,
+  function addComment(): void {
+    void draft.submit({
+      parse: normalizeText,
+      getError: (comment) => commentSchema.safeParse({ comment }).error?.issues[0]?.message,
+      save: (text) =>
+        enqueueMutation({ type: 'actionItem/comment', actionItemId, commentId: createId(), text }),
     });
-    if (isSaved) setDraft('');
-    setIsSaving(false);
   }
 
   return (
@@ -39,18 +32,15 @@ export function CommentComposer({ actionItemId }: { actionItemId: string }): Rea
         characterLimit={MAX_COMMENT_LENGTH}
         multiline
         minLineCount={2}
-        value={draft}
-        error={error}
-        onChangeText={(text) => {
-          setDraft(text);
-          setError(undefined);
-        }}
+        value={draft.text}
+        error={draft.error}
+        onChangeText={draft.changeText}
       />
       <Button
         variant="secondary"
         icon="chatbubble-outline"
         label="Add comment"
-        isLoading={isSaving}
+
         onPress={addComment}
       />
     </View>

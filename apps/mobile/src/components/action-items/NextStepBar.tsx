@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MoveDialogs } from '@/components/board/MoveDialogs';
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
-import { STATUS_LABELS } from '@/domain/transitions';
+import { needsAcknowledgement, STATUS_LABELS } from '@/domain/transitions';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useMoveActionItem } from '@/hooks/useMoveActionItem';
@@ -28,16 +28,15 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
     return () => clearTimeout(timer);
   }, [isThrottled]);
 
-  const needsAcknowledgement = item.status === 'todo' && !item.acknowledged;
+  const isUnacknowledged = needsAcknowledgement(item);
 
   const isCompactWidth = useIsCompactWidth();
   const hasIcons = item.status !== 'in_review' || !isCompactWidth;
-  const nextStepIcon =
-    needsAcknowledgement || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
+  const nextStepIcon = isUnacknowledged || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
 
   function takeNextStep(): void {
     setIsThrottled(true);
-    void (needsAcknowledgement
+    void (isUnacknowledged
       ? enqueueMutation({ type: 'actionItem/acknowledge', actionItemId: item.id })
       : moveActionItem(item.id, nextStatus));
   }
@@ -56,7 +55,7 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
       )}
       <Button
         icon={hasIcons ? nextStepIcon : undefined}
-        label={needsAcknowledgement ? 'Mark acknowledged' : `Move to ${STATUS_LABELS[nextStatus]}`}
+        label={isUnacknowledged ? 'Mark acknowledged' : `Move to ${STATUS_LABELS[nextStatus]}`}
         isDisabled={isThrottled}
         onPress={takeNextStep}
         style={styles.button}

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { getAssigneeName } from '@/domain/text';
+import { needsAcknowledgement } from '@/domain/transitions';
 import type { ActionItem } from '@/types/api';
 
 /** Explains what an item is waiting for, where the bottom bar's button alone would not. */
 export function NextStepNotice({ item }: { item: ActionItem }): ReactElement | null {
-  if (item.status === 'todo' && !item.acknowledged) {
+  if (needsAcknowledgement(item)) {
     const confirmedAssignment = item.assignments.find(
       ({ receiptConfirmedAt }) => receiptConfirmedAt !== null,
     );

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DragPager } from '@/components/drag/DragPager';
@@ -6,16 +7,17 @@ import type { BoardColumns, BoardFilter } from '@/domain/boardColumns';
 import { STATUSES } from '@/domain/transitions';
 import type { CardDrop } from '@/hooks/useBoardMoves';
 import { SCREEN_PADDING, spacing } from '@/theme/layout';
+import type { ActionItem } from '@/types/api';
 
 import { BoardColumn } from './BoardColumn';
 import type { ColumnPager } from './useColumnPager';
-import { useRevealAddedItem } from './useRevealAddedItem';
 
 interface BoardPagesProps {
   columns: BoardColumns;
   filter: BoardFilter;
   today: string;
   pager: ColumnPager;
+  todoListRef: Ref<FlashListRef<ActionItem> | null>;
   onToggleOverdue: () => void;
   onAddItem: () => void;
   onDrop: (drop: CardDrop) => Promise<boolean>;
@@ -25,9 +27,9 @@ export function BoardPages({
   columns,
   filter,
   pager,
+  todoListRef,
   ...columnProps
 }: BoardPagesProps): ReactElement {
-  const todoListRef = useRevealAddedItem(pager);
   return (
     <DragPager scroller={pager.scroller}>
       {STATUSES.map((status) => (

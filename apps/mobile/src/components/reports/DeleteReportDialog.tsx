@@ -28,7 +28,7 @@ export function DeleteReportDialog({
       showToast({
         message: 'Report deleted',
         action: {
-          label: 'Undo',
+          label: 'Restore',
           onPress: () => void enqueueMutation({ type: 'report/restore', reportId: report.id }),
         },
       });

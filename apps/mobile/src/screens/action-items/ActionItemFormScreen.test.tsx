@@ -57,6 +57,15 @@ it('creates one item when Save is pressed twice', async () => {
   expect(selectPendingCount(store.getState())).toBe(1);
 });
 
+it('puts an idea that exceeds the title limit whole into the description', () => {
+  const ideaText = 'Label every bin. '.repeat(10).trim();
+
+  renderForm(createTestStore(), { title: ideaText });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(/^Label every bin.*…$/);
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue(ideaText);
+});
+
 it('suggests an earlier assignee with their name', async () => {
   const assignments = [buildAssignment({ email: 'sn@example.com', name: 'Sara Novak' })];
   renderForm(createTestStore({ actionItems: [buildActionItem({ assignments })] }));

@@ -9,7 +9,11 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
-import { getActionItemFields, type ActionItemFields } from '@/domain/actionItemForm';
+import {
+  createActionItemFields,
+  getActionItemFields,
+  type ActionItemFields,
+} from '@/domain/actionItemForm';
 import { useActionItemForm } from '@/hooks/useActionItemForm';
 import { useSaveActionItem } from '@/hooks/useSaveActionItem';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -26,11 +30,9 @@ export function ActionItemFormScreen({
   );
   // Fixed when the form opens, so that a sync neither overwrites typing nor counts as an edit.
   const [initialFields] = useState(() =>
-    item
-      ? getActionItemFields(item)
-      : { title, reportId, description: '', dueDate: null, assignees: [] },
+    item ? getActionItemFields(item) : createActionItemFields(title, reportId),
   );
-  const draftKey = `actionItem:${actionItemId ?? `new:${reportId}:${title}`}`;
+  const draftKey = `actionItem:${actionItemId ?? `new:${reportId}:${initialFields.title}`}`;
   const { form, hasChanges, discardDraft } = useActionItemForm(draftKey, initialFields);
   const saveActionItem = useSaveActionItem(actionItemId, initialFields);
 

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { HomeTabParamList } from '@/navigation/routes';
 import { selectActionItems } from '@/store/selectors/entities';
@@ -7,6 +7,7 @@ import { createTestStore, type TestStoreOptions } from '@/testing/createTestStor
 import { buildActionItem, buildAssignedItem, buildAssignment } from '@/testing/factories';
 import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
 import { renderWithProviders } from '@/testing/renderWithProviders';
+import { enterText, pressButton } from '@/testing/userActions';
 
 import { BoardScreen } from './BoardScreen';
 
@@ -24,18 +25,16 @@ async function renderBoard(data: TestStoreOptions, reportId?: string) {
     </Tab.Navigator>,
     { store },
   );
-  await screen.findByRole('heading', { name: 'Board' });
+  await screen.findByLabelText('New action item');
   return () => selectActionItems(store.getState());
 }
 
 function getCard(title: string) {
-  return screen.getByRole('button', { name: new RegExp(`^${title},`) });
+  return screen.getByLabelText(new RegExp(`^${title},`));
 }
 
-async function performAction(title: string, actionName: string) {
-  await act(async () => {
-    fireEvent(getCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
-  });
+function performAction(title: string, actionName: string) {
+  return fireEventAsync(getCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 it('shows the empty state without action items', async () => {
@@ -65,9 +64,9 @@ it('shows all items when the filtered report no longer exists', async () => {
 it('offers to show all items when a search matches none', async () => {
   await renderBoard({ actionItems: [buildActionItem({ title: 'First' })] });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Search' }));
-  fireEvent.changeText(screen.getByLabelText('Search action items'), 'clamps');
-  await userEvent.press(await screen.findByRole('button', { name: 'Show all items' }));
+  await pressButton('Search');
+  await enterText('Search action items', 'clamps');
+  await pressButton('Show all items');
 
   expect(getCard('First')).toBeOnTheScreen();
 });
@@ -77,7 +76,7 @@ it('marks an item acknowledged from its card after the assignee confirms receipt
   const getItems = await renderBoard({ actionItems: [buildActionItem({ assignments })] });
   expect(screen.getByText('“I’ve got it” from Sara')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Mark acknowledged' }));
+  await pressButton('Mark acknowledged');
 
   expect(getItems()).toMatchObject([{ acknowledged: true, status: 'todo' }]);
 });
@@ -113,7 +112,7 @@ describe('accessibility actions', () => {
     });
 
     await performAction('First', 'done');
-    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressButton('Cancel');
 
     expect(getItems()).toMatchObject([{ status: 'in_review' }]);
   });
@@ -122,8 +121,8 @@ describe('accessibility actions', () => {
     await renderBoard({ actionItems: [buildActionItem({ title: 'First', status: 'in_review' })] });
 
     await performAction('First', 'in_progress');
-    fireEvent.changeText(screen.getByLabelText('What needs to change?'), 'Bin 14');
-    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await enterText('What needs to change?', 'Bin 14');
+    await pressButton('Close');
     await performAction('First', 'in_progress');
 
     expect(screen.getByLabelText('What needs to change?')).toHaveDisplayValue('Bin 14');

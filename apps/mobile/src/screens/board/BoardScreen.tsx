@@ -5,6 +5,7 @@ import { BoardPlaceholder } from '@/components/board/BoardPlaceholder';
 import { FilterBar } from '@/components/board/FilterBar';
 import { MoveDialogs } from '@/components/board/MoveDialogs';
 import { StatusTiles } from '@/components/board/StatusTiles';
+import { useAddItem } from '@/components/board/useAddItem';
 import { useColumnPager } from '@/components/board/useColumnPager';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -42,10 +43,7 @@ export function BoardScreen({ navigation, route }: TabScreenProps<'Board'>): Rea
   const hasCards = STATUSES.some((status) => columns[status].length > 0);
 
   const toggleOverdue = useCallback(() => setIsOverdueOnly((isOn) => !isOn), []);
-  const addItem = useCallback(
-    () => navigation.navigate('ActionItemForm', { reportId: reportId ?? undefined }),
-    [navigation, reportId],
-  );
+  const { todoListRef, addItem } = useAddItem(reportId, pager);
 
   function selectReport(selectedId: string | null): void {
     navigation.setParams({ reportId: selectedId ?? undefined });
@@ -98,6 +96,7 @@ export function BoardScreen({ navigation, route }: TabScreenProps<'Board'>): Rea
               filter={filter}
               today={today}
               pager={pager}
+              todoListRef={todoListRef}
               onToggleOverdue={toggleOverdue}
               onAddItem={addItem}
               onDrop={dropCard}

@@ -6,6 +6,7 @@ import { buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 import { mockScrollViewTag } from '@/testing/mockScrollViewTag';
 import { MemoryStorage } from '@/testing/MemoryStorage';
 import { renderScreen } from '@/testing/renderWithProviders';
+import { enterText, pressButton, pressControl } from '@/testing/userActions';
 import type { Report } from '@/types/api';
 
 import { ReportEditorScreen } from './ReportEditorScreen';
@@ -19,16 +20,7 @@ function renderEditor(overrides: Partial<Report> = {}, otherReports: Report[] = 
   const openEditor = () =>
     renderScreen('ReportEditor', ReportEditorScreen, { store, params: { reportId: report.id } });
   openEditor();
-  return { openEditor, getReport: () => selectReportById(store.getState(), report.id) };
-}
-
-async function press(role: string, name: string | RegExp) {
-  const control = screen.getByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  return { store, openEditor, getReport: () => selectReportById(store.getState(), report.id) };
 }
 
 async function advanceTime(durationMs: number) {
@@ -42,22 +34,29 @@ afterEach(() => jest.useRealTimers());
 describe('details', () => {
   it('saves the title during typing and keeps its trailing space in the field', async () => {
     const { getReport } = renderEditor({ participants: [] });
-    enterText('Title', 'Fewer errors ');
+    await enterText('Title', 'Fewer errors ');
     await advanceTime(1000);
     expect(getReport()?.title).toBe('Fewer errors');
     expect(screen.getByLabelText('Title')).toHaveProp('value', 'Fewer errors ');
   });
 
+  it('keeps no draft of saved text, which could overwrite a later edit', async () => {
+    const { store } = renderEditor({ participants: [] });
+    await enterText('Title', 'Fewer errors ');
+    await advanceTime(1000);
+    expect(store.getState().drafts).toEqual({});
+  });
+
   it('saves the last edit when the tab is left before the delay', async () => {
     const { getReport } = renderEditor({ participants: [] });
-    enterText('Problem statement', 'Why?');
-    await press('tab', /^People/);
+    await enterText('Problem statement', 'Why?');
+    await pressControl('tab', /^People/);
     expect(getReport()?.problem).toBe('Why?');
   });
 
   it('keeps an invalid title as a draft with its error', async () => {
     const { getReport, openEditor } = renderEditor({ participants: [], title: 'Saved' });
-    enterText('Title', 'a'.repeat(121));
+    await enterText('Title', 'a'.repeat(121));
     screen.unmount();
     openEditor();
     await advanceTime(1000);
@@ -68,10 +67,10 @@ describe('details', () => {
   it('moves ideas along with a renamed section', async () => {
     const idea = buildIdea({ participantId: maya.id, sectionLabel: 'Tools' });
     const { getReport } = renderEditor({ sections: ['Tools'], ideas: [idea] });
-    await press('tab', 'Details');
-    await press('button', 'Edit section Tools');
-    enterText('Section name', 'Equipment');
-    await press('button', 'Done');
+    await pressControl('tab', 'Details');
+    await pressButton('Edit section Tools');
+    await enterText('Section name', 'Equipment');
+    await pressButton('Done');
     expect(getReport()?.ideas[0]?.sectionLabel).toBe('Equipment');
   });
 });
@@ -79,17 +78,17 @@ describe('details', () => {
 describe('people', () => {
   it('adds the user in their default color', async () => {
     const { getReport } = renderEditor({ participants: [] });
-    await press('tab', /^People/);
-    await press('button', 'Add me');
+    await pressControl('tab', /^People/);
+    await pressButton('Add me');
     expect(getReport()?.participants).toMatchObject([{ name: 'Mei Tanaka', color: '#2563EB' }]);
   });
 
   it('copies people and sections from another report', async () => {
     const source = buildReport({ title: 'Earlier', participants: [maya, dev], sections: ['Cost'] });
     const { getReport } = renderEditor({ participants: [] }, [source]);
-    await press('tab', /^People/);
-    await press('button', 'Copy from a report');
-    await press('button', /Earlier/);
+    await pressControl('tab', /^People/);
+    await pressButton('Copy from a report');
+    await pressButton(/Earlier/);
     expect(getReport()).toMatchObject({
       sections: ['Cost'],
       participants: [maya, dev].map(({ name, color }) => ({ name, color })),
@@ -98,8 +97,8 @@ describe('people', () => {
 
   it('explains why a person with ideas cannot be removed', async () => {
     renderEditor({ ideas: [buildIdea({ participantId: maya.id })] });
-    await press('tab', /^People/);
-    await press('button', /Maya Ortiz/);
+    await pressControl('tab', /^People/);
+    await pressButton(/Maya Ortiz/);
     expect(screen.getByText(/first delete their 1 idea/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Remove person' })).toBeDisabled();
   });
@@ -108,12 +107,12 @@ describe('people', () => {
 describe('add bar', () => {
   it('keeps the participant and the section after Add', async () => {
     const { getReport } = renderEditor({ sections: ['Tools'] });
-    await press('radio', 'Dev Rao');
-    await press('button', 'Section: none');
-    await press('radio', 'Tools');
+    await pressControl('radio', 'Dev Rao');
+    await pressButton('Section: none');
+    await pressControl('radio', 'Tools');
     for (const text of ['First', 'Second']) {
-      enterText('New idea', text);
-      await press('button', 'Add idea');
+      await enterText('New idea', text);
+      await pressButton('Add idea');
     }
     expect(getReport()?.ideas).toMatchObject([
       { text: 'First', participantId: dev.id, sectionLabel: 'Tools' },
@@ -123,15 +122,23 @@ describe('add bar', () => {
 
   it('adds one idea for two taps during one save', async () => {
     const { getReport } = renderEditor();
-    enterText('New idea', 'Oil');
+    await enterText('New idea', 'Oil');
     fireEvent.press(screen.getByRole('button', { name: 'Add idea' }));
-    await press('button', 'Add idea');
+    await pressButton('Add idea');
     expect(getReport()?.ideas).toHaveLength(1);
+  });
+
+  it('shows no error for a second tap after the save', async () => {
+    renderEditor();
+    await enterText('New idea', 'Oil');
+    await pressButton('Add idea');
+    await pressButton('Add idea');
+    expect(screen.queryByText('Type the idea.')).toBeNull();
   });
 
   it('saves an autocorrection that arrives in one batch with Return', async () => {
     const { getReport } = renderEditor();
-    enterText('New idea', 'Oil teh');
+    await enterText('New idea', 'Oil teh');
     const { onChangeText, onSubmitEditing } = screen.getByLabelText('New idea').props;
     await act(async () => {
       onChangeText('Oil the');
@@ -143,26 +150,26 @@ describe('add bar', () => {
 
   it('keeps text that is typed during the save', async () => {
     renderEditor();
-    enterText('New idea', 'Oil');
+    await enterText('New idea', 'Oil');
     fireEvent.press(screen.getByRole('button', { name: 'Add idea' }));
-    enterText('New idea', 'OilNe');
+    await enterText('New idea', 'OilNe');
     await waitFor(() => expect(screen.getByLabelText('New idea')).toHaveDisplayValue('Ne'));
   });
 
   it('keeps the text when storage fails', async () => {
     const { getReport } = renderEditor();
-    enterText('New idea', 'Oil');
+    await enterText('New idea', 'Oil');
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest.spyOn(MemoryStorage.prototype, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
-    await press('button', 'Add idea');
+    await pressButton('Add idea');
     expect(getReport()?.ideas).toEqual([]);
     expect(screen.getByLabelText('New idea')).toHaveDisplayValue('Oil');
   });
 
   it('offers to add a pasted list as one idea per line', async () => {
     const { getReport } = renderEditor();
-    enterText('New idea', '- Oil\r\n\r\n• Clamps\r\n1. Film');
-    await press('button', 'Add as 3 ideas, one per line');
+    await enterText('New idea', '- Oil\r\n\r\n• Clamps\r\n1. Film');
+    await pressButton('Add as 3 ideas, one per line');
     expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['Oil', 'Clamps', 'Film']);
   });
 });
@@ -172,48 +179,56 @@ describe('idea sheet', () => {
 
   it('changes the text and the participant', async () => {
     const { getReport } = renderEditor({ ideas });
-    await press('button', /^Two/);
-    enterText('Idea', 'Two, edited');
+    await pressButton(/^Two/);
+    await enterText('Idea', 'Two, edited');
     const sheet = within(screen.getByLabelText('Edit idea'));
     await act(async () => fireEvent.press(sheet.getByRole('radio', { name: 'Dev Rao' })));
-    await press('button', 'Done');
+    await pressButton('Done');
     expect(getReport()?.ideas[1]).toMatchObject({ text: 'Two, edited', participantId: dev.id });
   });
 
   it('reorders without a drag', async () => {
     const { getReport } = renderEditor({ ideas });
-    await press('button', /^Two/);
-    await press('button', 'Move up');
+    await pressButton(/^Two/);
+    await pressButton('Move up');
     expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['Two', 'One', 'Three']);
   });
 
   it('restores a deleted idea to its index on Undo', async () => {
     const { getReport } = renderEditor({ ideas });
-    await press('button', /^Two/);
-    await press('button', 'Delete idea');
+    await pressButton(/^Two/);
+    await pressButton('Delete idea');
     expect(getReport()?.ideas).toHaveLength(2);
-    await press('button', 'Undo');
+    await pressButton('Undo');
     expect(getReport()?.ideas.map(({ text }) => text)).toEqual(['One', 'Two', 'Three']);
   });
 
   it('keeps the last idea of a complete report', async () => {
     renderEditor({ status: 'complete', ideas: ideas.slice(0, 1) });
-    await press('button', /^One/);
+    await pressButton(/^One/);
     expect(screen.getByRole('button', { name: 'Delete idea' })).toBeDisabled();
   });
 });
 
 it('refuses to complete a report without ideas', async () => {
   const { getReport } = renderEditor();
-  await press('button', 'Mark complete');
+  await pressButton('Mark complete');
   expect(screen.getByText(/Add at least one idea/)).toBeOnTheScreen();
+  expect(getReport()?.status).toBe('draft');
+});
+
+it('refuses to complete a report while an idea is half typed', async () => {
+  const { getReport } = renderEditor({ ideas: [buildIdea({ participantId: maya.id })] });
+  await enterText('New idea', 'Half a thou');
+  await pressButton('Mark complete');
+  expect(screen.getByText(/still being typed/)).toBeOnTheScreen();
   expect(getReport()?.status).toBe('draft');
 });
 
 it('shows the right remaining time after the app was suspended', async () => {
   renderEditor();
-  await press('button', 'Set a timer');
-  await press('button', '10 min');
+  await pressButton('Set a timer');
+  await pressButton('10 min');
   jest.setSystemTime(Date.now() + 4 * 60_000);
   await advanceTime(250);
   expect(screen.getByText('06:00')).toBeOnTheScreen();

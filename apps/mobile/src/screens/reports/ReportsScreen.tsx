@@ -28,6 +28,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
   const [query, setQuery] = useState<string | null>(null);
   const matches = useMemo(() => searchReports(reports, query ?? ''), [reports, query]);
   const isSearching = query !== null;
+  const hasHeaderActions = reports.length > 0 || hasDeletedEntities || isSearching;
   const isEmpty = reports.length === 0 && loadStatus === 'loaded';
   const createAction = {
     label: 'New report',
@@ -72,22 +73,22 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
     <ScreenHeader
       title="Reports"
       actions={
-        <>
-          {(reports.length > 0 || hasDeletedEntities) && (
+        hasHeaderActions && (
+          <>
             <IconButton
               icon="trash-outline"
               label="Recently deleted"
               onPress={() => navigation.navigate('RecentlyDeleted')}
             />
-          )}
-          {(reports.length > 0 || isSearching) && (
-            <IconButton
-              icon={isSearching ? 'close' : 'search-outline'}
-              label={isSearching ? 'Close search' : 'Search reports'}
-              onPress={() => setQuery(isSearching ? null : '')}
-            />
-          )}
-        </>
+            {(reports.length > 0 || isSearching) && (
+              <IconButton
+                icon={isSearching ? 'close' : 'search-outline'}
+                label={isSearching ? 'Close search' : 'Search reports'}
+                onPress={() => setQuery(isSearching ? null : '')}
+              />
+            )}
+          </>
+        )
       }
     >
       {isSearching && (

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isAwaitingWork } from '@/domain/assignedItems';
+
 import { selectActionItems, selectAssignedItems, selectReports } from './entities';
 
 export const ALL_REPORTS_TITLE = 'All reports';
@@ -29,5 +31,5 @@ export const selectReportFilterOptions = createSelector(
 /** Counts the items assigned to the user that still wait for their work. */
 export const selectOpenAssignedCount = createSelector(
   [selectAssignedItems],
-  (items): number => items.filter((item) => item.status !== 'done' && !item.workFinishedAt).length,
+  (items): number => items.filter(isAwaitingWork).length,
 );

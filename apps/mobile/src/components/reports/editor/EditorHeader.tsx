@@ -6,9 +6,12 @@ import { Button } from '@/components/common/Button';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { getCompleteRefusal } from '@/domain/reportRules';
+import { useDraftStore } from '@/hooks/useDraft';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useToast } from '@/hooks/useToast';
 import type { Report } from '@/types/api';
+
+import { getNewIdeaDraftKey } from './IdeaAddBar';
 
 export type EditorTab = 'details' | 'people' | 'ideas';
 
@@ -22,6 +25,7 @@ export function EditorHeader({ report, tab, onTabChange }: EditorHeaderProps): R
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const showToast = useToast();
+  const draftStore = useDraftStore();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // While ideas are typed, the list needs the height more than the tabs do.
   const areTabsVisible = !(isKeyboardVisible && tab === 'ideas');
@@ -31,7 +35,7 @@ export function EditorHeader({ report, tab, onTabChange }: EditorHeaderProps): R
   }
 
   async function completeReport(): Promise<void> {
-    const refusal = getCompleteRefusal(report);
+    const refusal = getCompleteRefusal(report, draftStore.getDraft(getNewIdeaDraftKey(report.id)));
     if (refusal) {
       showToast({ message: refusal });
       onTabChange('ideas');

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
@@ -17,8 +17,17 @@ export function EntryField({
   draft,
   buttonLabel,
   onAdd,
+  ref,
   ...fieldProps
 }: EntryFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  function handleAddPress(): void {
+    inputRef.current?.focus();
+    onAdd();
+  }
+
   function handleChangeText(text: string): void {
     // Some keyboards type a line break into a multiline field instead of submitting it.
     if (text === `${draft.text}\n`) onAdd();
@@ -28,6 +37,7 @@ export function EntryField({
   return (
     <View style={styles.row}>
       <TextField
+        ref={inputRef}
         isLabelHidden
         value={draft.text}
         error={draft.error}
@@ -39,7 +49,7 @@ export function EntryField({
         style={styles.field}
         {...fieldProps}
       />
-      <Button label="Add" aria-label={buttonLabel} onPress={onAdd} style={styles.button} />
+      <Button label="Add" aria-label={buttonLabel} onPress={handleAddPress} style={styles.button} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -20,24 +20,40 @@ import { EntryField } from './EntryField';
 import { ParticipantPicker } from './ParticipantPicker';
 import { SectionPicker } from './SectionPicker';
 
+// A longer name would wrap the placeholder and make the bar grow.
+const MAX_PLACEHOLDER_NAME_LENGTH = 14;
+
 interface IdeaAddBarProps {
   report: Report;
   onAdded: () => void;
 }
 
+export function getNewIdeaDraftKey(reportId: string): string {
+  return `new-idea:${reportId}`;
+}
+
 export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement | null {
   const { participants, sections } = report;
   const { addIdeas } = useIdeaActions(report.id);
-  const draft = useEntryDraft(`new-idea:${report.id}`);
+  const draft = useEntryDraft(getNewIdeaDraftKey(report.id));
   // These are drafts too, so that restored text is credited to the person who said it.
   const [participantId, setParticipantId] = useDraft(`new-idea-participant:${report.id}`);
   const [draftSectionLabel, setDraftSectionLabel] = useDraft(`new-idea-section:${report.id}`);
   const [isChoosingSection, setIsChoosingSection] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const selectParticipant = useCallback(
+    (selectedId: string) => {
+      setParticipantId(selectedId);
+      inputRef.current?.focus();
+    },
+    [setParticipantId],
+  );
 
   const participant = participants.find(({ id }) => id === participantId) ?? participants[0];
   if (participant === undefined) return null;
   const sectionLabel = sections.includes(draftSectionLabel) ? draftSectionLabel : null;
   const listItems = parseListItems(draft.text);
+  const shortName = getShortName(participants, participant);
 
   const submitIdeas = (parse: (text: string) => string[]): void => {
     void draft.submit({
@@ -55,6 +71,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
   const selectSection = (label: string | null): void => {
     setDraftSectionLabel(label ?? '');
     setIsChoosingSection(false);
+    inputRef.current?.focus();
   };
   const sectionButtonLabel = `Section: ${sectionLabel ?? 'none'}`;
   const toggleSectionPicker = (): void => setIsChoosingSection(!isChoosingSection);
@@ -67,7 +84,7 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
         <ParticipantPicker
           participants={participants}
           selectedId={participant.id}
-          onSelect={setParticipantId}
+          onSelect={selectParticipant}
         />
       )}
       {listItems.length > 1 && (
@@ -79,8 +96,11 @@ export function IdeaAddBar({ report, onAdded }: IdeaAddBarProps): ReactElement |
         />
       )}
       <EntryField
+        ref={inputRef}
         label="New idea"
-        placeholder={`${getShortName(participants, participant)}’s idea…`}
+        placeholder={
+          shortName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'New idea…' : `${shortName}’s idea…`
+        }
         buttonLabel="Add idea"
         characterLimit={listItems.length > 1 ? undefined : TEXT_RULES.idea.maxLength}
         multiline

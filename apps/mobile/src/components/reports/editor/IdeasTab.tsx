@@ -2,7 +2,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { Text } from '@/components/common/Text';
 import { DragList } from '@/components/drag/DragList';
 import { DragProvider } from '@/components/drag/DragProvider';
 import { getBeforeIdForStep } from '@/components/drag/reorderStep';
@@ -12,6 +11,7 @@ import type { ListEndScroll } from '@/hooks/useListEndScroll';
 import { radii, SCREEN_PADDING, spacing } from '@/theme/layout';
 import type { Idea, Report } from '@/types/api';
 
+import { IdeaListHeader } from './IdeaListHeader';
 import { IdeaRow } from './IdeaRow';
 import { IdeaSheet } from './IdeaSheet';
 
@@ -75,18 +75,7 @@ export function IdeasTab({ report, listProps, onAddPeople }: IdeasTabProps): Rea
           renderRow={renderIdea}
           rowGap={spacing.sm}
           rowRadius={radii.card}
-          ListHeaderComponent={
-            problem === '' ? null : (
-              <Text
-                variant="bodySmall"
-                color="textSecondary"
-                numberOfLines={4}
-                style={styles.problem}
-              >
-                {problem}
-              </Text>
-            )
-          }
+          ListHeaderComponent={<IdeaListHeader report={report} />}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
@@ -105,6 +94,5 @@ export function IdeasTab({ report, listProps, onAddPeople }: IdeasTabProps): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  problem: { marginBottom: 10 },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -1,16 +1,15 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getShortName } from '@/domain/ideaGroups';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '@/theme/layout';
 import type { Participant } from '@/types/api';
 
 import { ParticipantChip } from './ParticipantChip';
+import { getTileLayout } from './tileLayout';
 
 const MAX_PILL_COUNT = 4;
-const MIN_TILE_WIDTH = 54;
-// On a shorter window, a second row and the keyboard would cover the whole idea list.
-const MIN_TWO_ROW_WINDOW_HEIGHT = 740;
 
 interface ParticipantPickerProps {
   participants: readonly Participant[];
@@ -25,20 +24,17 @@ export const ParticipantPicker = memo(function ParticipantPicker({
   onSelect,
 }: ParticipantPickerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const window = useWindowDimensions();
-  const availableWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
-  const fittingCount = Math.floor(availableWidth / MIN_TILE_WIDTH);
-  const hasTiles = participants.length > MAX_PILL_COUNT;
-  const rowCount =
-    participants.length > fittingCount && window.height >= MIN_TWO_ROW_WINDOW_HEIGHT ? 2 : 1;
-  const columnCount = Math.max(fittingCount, Math.ceil(participants.length / rowCount));
-  // A partly visible tile shows that the row scrolls.
-  const visibleCount = columnCount > fittingCount ? fittingCount + 0.25 : fittingCount;
-  const tileWidth = hasTiles ? Math.floor(availableWidth / visibleCount) : undefined;
+  const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { columnCount, visibleColumnCount, ...layout } = getTileLayout(participants.length, {
+    width: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING,
+    height: height - keyboardHeight,
+  });
+  const tileWidth = participants.length > MAX_PILL_COUNT ? layout.tileWidth : undefined;
 
   function revealSelectedTile(): void {
     const columnIndex = participants.findIndex(({ id }) => id === selectedId) % columnCount;
-    if (tileWidth && columnIndex >= fittingCount) {
+    if (tileWidth && columnIndex >= visibleColumnCount) {
       scrollViewRef.current?.scrollTo({ x: (columnIndex - 1) * tileWidth, animated: false });
     }
   }

@@ -48,6 +48,8 @@ export const SwipeableReportRow = memo(function SwipeableReportRow({
   onDelete,
 }: SwipeableReportRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A mouse button that is released at the end of a swipe also presses the card.
+  const isSwipedRef = useRef(false);
   useEffect(() => {
     if (!isConfirmingDelete) return undefined;
     const swipeable = swipeableRef.current;
@@ -59,13 +61,21 @@ export const SwipeableReportRow = memo(function SwipeableReportRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={(progress) => <DeleteIndicator progress={progress} />}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
       onSwipeableWillOpen={() => onDelete(report)}
       containerStyle={styles.container}
     >
       <ReportCard
         report={report}
         matchingIdeas={matchingIdeas}
-        onPress={() => onOpen(report)}
+        onPress={() => {
+          if (!isSwipedRef.current) onOpen(report);
+        }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(report)}
       />

@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import { groupIdeas, type AttributedIdea, type IdeaGrouping } from '@/domain/ideaGroups';
-import { normalizeLine, truncateText } from '@/domain/text';
 import { SCREEN_PADDING, spacing } from '@/theme/layout';
-import type { ActionItem, Idea, Report } from '@/types/api';
-import { LIMITS } from '@/types/limits.generated';
+import type { ActionItem, Report } from '@/types/api';
 
 import { IdeaCard } from '../IdeaCard';
+import { IdeaActionButton } from './IdeaActionButton';
 import { LinkedActionItemRow } from './LinkedActionItemRow';
 import { ReportSummary } from './ReportSummary';
 
@@ -58,14 +55,8 @@ export function ReportContents({
   grouping,
   onGroupingChange,
 }: ReportContentsProps): ReactElement {
-  const navigation = useNavigation();
   const ideaRows = useMemo(() => buildIdeaRows(report, grouping), [report, grouping]);
   const rows = [...ideaRows, ...buildActionItemRows(actionItems)];
-
-  function addActionItem(idea: Idea): void {
-    const title = truncateText(normalizeLine(idea.text), LIMITS.ActionItemCreate.title.maxLength);
-    navigation.navigate('ActionItemForm', { reportId: report.id, title });
-  }
 
   function renderRow(row: Row): ReactElement {
     switch (row.type) {
@@ -80,12 +71,10 @@ export function ReportContents({
             author={row.entry.author}
             isSectionHidden={grouping === 'section'}
             trailing={
-              <IconButton
-                icon="clipboard-outline"
-                label={`Turn into an action item: ${row.entry.idea.text}`}
-                size={20}
-                color="textSecondary"
-                onPress={() => addActionItem(row.entry.idea)}
+              <IdeaActionButton
+                reportId={report.id}
+                idea={row.entry.idea}
+                actionItems={actionItems}
               />
             }
           />
