@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { AWARD_DESCRIPTIONS } from '@/content/awards';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNewAward } from '@/hooks/useNewAward';
-import { contentColumn, radii, SCREEN_PADDING, shadows, spacing } from '@/theme/layout';
+import { radii, SCREEN_PADDING, shadows, spacing } from '@/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 import type { Award } from '@/types/api';
@@ -21,7 +21,7 @@ function CelebrationBanner({ award }: { award: Award }): ReactElement {
   const { colors } = useTheme();
   useAnnouncement(`Award earned: ${title}`);
   return (
-    <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={contentColumn}>
+    <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={styles.banner}>
       <Card
         role="status"
         aria-label={`Award earned: ${title}`}
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     right: SCREEN_PADDING,
     pointerEvents: 'none',
   },
+  banner: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
