@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 // Longer than the app's 300 ms long press.
 const LONG_PRESS_MS = 600;
+// Chromium treats a touch that ends in motion as a fling, and then ignores the next tap.
+const RELEASE_DELAY_MS = 150;
 const MOVE_STEP_COUNT = 10;
 
 interface Point {
@@ -18,6 +20,10 @@ async function getCenter(target: Target): Promise<Point> {
 }
 
 const waitForFrame = (page: Page) => page.evaluate(() => new Promise(requestAnimationFrame));
+
+/** A timer in the page fires after the app's own earlier timers, however slow the machine is. */
+const waitForPageTimer = (page: Page, delayMs: number) =>
+  page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), delayMs);
 
 /** Starts a touch on `source`. Playwright's own touch API can only tap, so this uses CDP. */
 async function startTouch(page: Page, source: Target) {
@@ -43,7 +49,10 @@ async function startTouch(page: Page, source: Target) {
         await waitForFrame(page);
       }
     },
-    release: () => endTouch('touchEnd'),
+    async release() {
+      await waitForPageTimer(page, RELEASE_DELAY_MS);
+      await endTouch('touchEnd');
+    },
     cancel: () => endTouch('touchCancel'),
   };
 }
@@ -51,8 +60,7 @@ async function startTouch(page: Page, source: Target) {
 /** Long-presses `source` without ending the touch. */
 export async function startDrag(page: Page, source: Target) {
   const touch = await startTouch(page, source);
-  // A timer in the page fires after the app's own long-press timer, however slow the machine is.
-  await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), LONG_PRESS_MS);
+  await waitForPageTimer(page, LONG_PRESS_MS);
   return touch;
 }
 
