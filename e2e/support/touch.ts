@@ -13,7 +13,7 @@ interface Point {
 
 type Target = Locator | Point;
 
-async function getCenter(target: Target): Promise<Point> {
+export async function getCenter(target: Target): Promise<Point> {
   if ('x' in target) return target;
   const box = (await target.boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
