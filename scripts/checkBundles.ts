@@ -1,7 +1,9 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sum } from 'simple-statistics';
 
+import { formatBytes, formatNumber, printTable } from '../benchmarks/support/output';
 import { buildExpoCommand } from '../dev/expo';
 import { MOBILE_DIRECTORY } from '../dev/paths';
 import { runProcess } from '../dev/processes';
@@ -13,25 +15,58 @@ const PLATFORMS = ['ios', 'android'];
 const APP_MODULE_PATH = '/apps/mobile/src/App.tsx';
 const DEVELOPMENT_MODULE_PATTERN =
   /^\/(benchmarks|dev|e2e|scripts|apps\/mobile\/src\/testing|node_modules\/react-(dom|native-web))\//;
+// Metro keeps unused exports, so each of these package roots brings every locale, font or icon set.
+const WHOLE_LIBRARY_PATTERN =
+  /\/node_modules\/(date-fns\/(index|locale)|@expo-google-fonts\/\w+\/index|@expo\/vector-icons\/build\/Icons(Lazy)?)\.c?js$/;
 
 // Expo ships no Hermes compiler for Linux on Arm.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
-async function checkBundle(outputDirectory: string, platform: string): Promise<void> {
-  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
-  const mapFileName = (await readdir(bundleDirectory)).find((name) => name.endsWith('.map')) ?? '';
-  const { sources }: { sources: string[] } = JSON.parse(
-    await readFile(path.join(bundleDirectory, mapFileName), 'utf8'),
-  );
+interface PlatformFiles {
+  bundle: string;
+  assets: { path: string; ext: string }[];
+}
 
-  if (!sources.includes(APP_MODULE_PATH)) {
+async function readJson<Value>(filePath: string): Promise<Value> {
+  return JSON.parse(await readFile(filePath, 'utf8'));
+}
+
+function checkModules(platform: string, modulePaths: string[]): void {
+  if (!modulePaths.includes(APP_MODULE_PATH)) {
     throw new Error(`The ${platform} source map does not list ${APP_MODULE_PATH}`);
   }
-  const developmentModules = sources.filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source));
-  if (developmentModules.length > 0) {
-    throw new Error(`The ${platform} bundle contains ${developmentModules.join(', ')}`);
+  const forbiddenPaths = modulePaths.filter(
+    (modulePath) =>
+      DEVELOPMENT_MODULE_PATTERN.test(modulePath) || WHOLE_LIBRARY_PATTERN.test(modulePath),
+  );
+  if (forbiddenPaths.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, none of them development code`);
+}
+
+async function checkBundle(
+  outputDirectory: string,
+  platform: string,
+  { bundle, assets }: PlatformFiles,
+): Promise<Record<string, string>> {
+  const mapPath = path.join(outputDirectory, `${bundle}.map`);
+  const { sources } = await readJson<{ sources: string[] }>(mapPath);
+  checkModules(platform, sources);
+
+  const formatSize = async (filePaths: string[]): Promise<string> => {
+    const files = await Promise.all(filePaths.map((name) => stat(path.join(outputDirectory, name))));
+    return formatBytes(sum(files.map(({ size }) => size)));
+  };
+  const getAssetPaths = (extension: string): string[] =>
+    assets.filter(({ ext }) => ext === extension).map((asset) => asset.path);
+  return {
+    Platform: platform,
+    Modules: formatNumber(sources.length),
+    [HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript']: await formatSize([bundle]),
+    Fonts: await formatSize(getAssetPaths('ttf')),
+    Video: await formatSize(getAssetPaths('mp4')),
+    Total: await formatSize([bundle, ...assets.map((asset) => asset.path)]),
+  };
 }
 
 async function main(): Promise<void> {
@@ -47,7 +82,15 @@ async function main(): Promise<void> {
     await runProcess(
       buildExpoCommand(MOBILE_DIRECTORY, args, { EXPO_PUBLIC_API_URL: 'https://api.example.com' }),
     );
-    for (const platform of PLATFORMS) await checkBundle(outputDirectory, platform);
+    const { fileMetadata } = await readJson<{ fileMetadata: Record<string, PlatformFiles> }>(
+      path.join(outputDirectory, 'metadata.json'),
+    );
+    const rows = await Promise.all(
+      Object.entries(fileMetadata).map(([platform, files]) =>
+        checkBundle(outputDirectory, platform, files),
+      ),
+    );
+    printTable('Phone bundles, free of development code and whole-library imports', rows);
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
