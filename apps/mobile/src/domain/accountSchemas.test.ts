@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import { codeFormSchema, newPasswordFormSchema, signUpFormSchema } from './accountSchemas';
 
 const getPasswordError = (password: string) =>
-  newPasswordFormSchema.safeParse({ password }).error?.issues[0]?.message;
+  v.safeParse(newPasswordFormSchema, { password }).issues?.[0].message;
 
 describe('newPasswordFormSchema', () => {
   it.each(['x'.repeat(72), '检'.repeat(24), 'e\u0301'.repeat(36), 'tk4-wopz'])(
@@ -26,7 +28,7 @@ describe('signUpFormSchema', () => {
       password: ' two words ',
     };
 
-    expect(signUpFormSchema.parse(values)).toEqual({
+    expect(v.parse(signUpFormSchema, values)).toEqual({
       displayName: 'Maya',
       email: 'maya@example.com',
       password: ' two words ',
@@ -37,10 +39,10 @@ describe('signUpFormSchema', () => {
 describe('codeFormSchema', () => {
   it.each(['0123 4567', '0123-4567\r\n', '０１２３４５６７', 'Code: 01234567'])(
     'extracts the digits of %j',
-    (code) => expect(codeFormSchema.parse({ code })).toEqual({ code: '01234567' }),
+    (code) => expect(v.parse(codeFormSchema, { code })).toEqual({ code: '01234567' }),
   );
 
   it.each(['0123456', '012345678'])('refuses %s', (code) =>
-    expect(codeFormSchema.safeParse({ code }).success).toBe(false),
+    expect(v.safeParse(codeFormSchema, { code }).success).toBe(false),
   );
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/types/limits.generated';
 
@@ -12,18 +12,22 @@ function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text.normalize('NFC')).length;
 }
 
-const passwordSchema = z
-  .string()
-  .refine(
+const passwordSchema = v.pipe(
+  v.string(),
+  v.check(
     (text) => countUtf8Bytes(text) <= password.maxLength,
     `That’s too long. Use up to ${password.maxLength} characters, or fewer with accents, emoji or other alphabets.`,
-  );
+  ),
+);
 
-const currentPasswordSchema = passwordSchema.min(1, 'Enter your password.');
+const currentPasswordSchema = v.pipe(passwordSchema, v.nonEmpty('Enter your password.'));
 
-const newPasswordSchema = passwordSchema.refine(
-  (text) => Array.from(text).length >= password.minLength,
-  `Use at least ${password.minLength} characters.`,
+const newPasswordSchema = v.pipe(
+  passwordSchema,
+  v.check(
+    (text) => Array.from(text).length >= password.minLength,
+    `Use at least ${password.minLength} characters.`,
+  ),
 );
 
 const displayNameSchema = createTextSchema({
@@ -31,23 +35,24 @@ const displayNameSchema = createTextSchema({
   requiredMessage: 'Enter your name.',
 });
 
-const codeSchema = z
-  .string()
-  .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
-  .length(CODE_LENGTH, `Enter the ${CODE_LENGTH} digits from the email.`);
+const codeSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.normalize('NFKC').replace(/\D/g, '')),
+  v.length(CODE_LENGTH, `Enter the ${CODE_LENGTH} digits from the email.`),
+);
 
-export const signInFormSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
-export const signUpFormSchema = z.object({
+export const signInFormSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
+export const signUpFormSchema = v.object({
   displayName: displayNameSchema,
   email: emailSchema,
   password: newPasswordSchema,
 });
-export const emailFormSchema = z.object({ email: emailSchema });
-export const codeFormSchema = z.object({ code: codeSchema });
-export const newPasswordFormSchema = z.object({ password: newPasswordSchema });
-export const passwordChangeFormSchema = z.object({
+export const emailFormSchema = v.object({ email: emailSchema });
+export const codeFormSchema = v.object({ code: codeSchema });
+export const newPasswordFormSchema = v.object({ password: newPasswordSchema });
+export const passwordChangeFormSchema = v.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
-export const accountDeletionFormSchema = z.object({ password: currentPasswordSchema });
-export const displayNameFormSchema = z.object({ displayName: displayNameSchema });
+export const accountDeletionFormSchema = v.object({ password: currentPasswordSchema });
+export const displayNameFormSchema = v.object({ displayName: displayNameSchema });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ActionItem } from '@/types/api';
 import { LIMITS } from '@/types/limits.generated';
@@ -7,21 +7,22 @@ import { commitAssigneeText } from './assignees';
 import { createTextSchema } from './fieldSchemas';
 import { normalizeLine, truncateText } from './text';
 
-const assigneeListSchema = z.object({
-  entries: z.array(z.object({ email: z.string(), name: z.string().nullable() })),
-  text: z.string(),
+const assigneeListSchema = v.object({
+  entries: v.array(v.object({ email: v.string(), name: v.nullable(v.string()) })),
+  text: v.string(),
 });
 
 /** The shape of the form's values, which need not be valid yet. */
-const formValuesSchema = z.object({
-  title: z.string(),
-  description: z.string(),
+const formValuesSchema = v.object({
+  title: v.string(),
+  description: v.string(),
   assignees: assigneeListSchema,
-  dueDate: z.string().nullable(),
-  reportId: z.string().nullable(),
+  dueDate: v.nullable(v.string()),
+  reportId: v.nullable(v.string()),
 });
 
-export const actionItemFormSchema = formValuesSchema.extend({
+export const actionItemFormSchema = v.object({
+  ...formValuesSchema.entries,
   title: createTextSchema({
     maxLength: LIMITS.ActionItemCreate.title.maxLength,
     requiredMessage: 'Say what needs to be done.',
@@ -31,17 +32,20 @@ export const actionItemFormSchema = formValuesSchema.extend({
     isMultiline: true,
   }),
   // An address that is typed but not yet a chip counts too.
-  assignees: assigneeListSchema.transform((assigneeList, context) => {
-    const { list, error } = commitAssigneeText(assigneeList);
-    if (error !== undefined || list.entries.length === 0) {
-      context.addIssue(error ?? 'Add at least one email address.');
-    }
-    return list.entries;
-  }),
+  assignees: v.pipe(
+    assigneeListSchema,
+    v.rawTransform(({ dataset, addIssue }) => {
+      const { list, error } = commitAssigneeText(dataset.value);
+      if (error !== undefined || list.entries.length === 0) {
+        addIssue({ message: error ?? 'Add at least one email address.' });
+      }
+      return list.entries;
+    }),
+  ),
 });
 
-export type ActionItemFormValues = z.input<typeof actionItemFormSchema>;
-export type ActionItemFields = z.output<typeof actionItemFormSchema>;
+export type ActionItemFormValues = v.InferInput<typeof actionItemFormSchema>;
+export type ActionItemFields = v.InferOutput<typeof actionItemFormSchema>;
 
 export function getTitleFromIdea(ideaText: string): string {
   return truncateText(normalizeLine(ideaText), LIMITS.ActionItemCreate.title.maxLength);
@@ -89,5 +93,6 @@ export function serializeDraft(
 
 export function parseDraft(draft: string): Partial<ActionItemFormValues> {
   if (draft === '') return {};
-  return formValuesSchema.partial().safeParse(JSON.parse(draft)).data ?? {};
+  const result = v.safeParse(v.partial(formValuesSchema), JSON.parse(draft));
+  return result.success ? result.output : {};
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/types/limits.generated';
 
@@ -6,7 +6,7 @@ import { createTextSchema } from './fieldSchemas';
 
 export const MAX_COMMENT_LENGTH = LIMITS.CommentCreate.text.maxLength;
 
-export const commentSchema = z.object({
+export const commentSchema = v.object({
   comment: createTextSchema({
     maxLength: MAX_COMMENT_LENGTH,
     requiredMessage: 'Write a comment first.',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/types/limits.generated';
 
@@ -16,15 +16,16 @@ export function createTextSchema({
   maxLength,
   requiredMessage,
   isMultiline = false,
-}: TextRules): z.ZodString {
-  return z
-    .string()
-    .overwrite(isMultiline ? normalizeText : normalizeLine)
-    .refine((text) => requiredMessage === undefined || text !== '', requiredMessage)
-    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+}: TextRules): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform(isMultiline ? normalizeText : normalizeLine),
+    v.check((text) => requiredMessage === undefined || text !== '', requiredMessage),
+    v.check((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`),
+  );
 }
 
-// Unlike zod's own pattern, this one accepts international addresses, which the server accepts.
+// Unlike Valibot's own pattern, this one accepts international addresses, which the server accepts.
 const LETTERS = 'a-z\\u00C0-\\u1FFF\\u3040-\\uD7FF';
 const LOCAL_ATOM = `[${LETTERS}\\d!#$%&'*+/=?^_\`{|}~-]+`;
 const DOMAIN_LABEL = `[${LETTERS}\\d]([${LETTERS}\\d-]{0,61}[${LETTERS}\\d])?`;
@@ -43,8 +44,9 @@ export function isValidEmail(email: string): boolean {
   );
 }
 
-export const emailSchema = z
-  .string()
-  .overwrite(normalizeEmail)
-  .min(1, 'Enter your email address.')
-  .refine(isValidEmail, 'Enter an email address like name@example.com.');
+export const emailSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeEmail),
+  v.nonEmpty('Enter your email address.'),
+  v.check(isValidEmail, 'Enter an email address like name@example.com.'),
+);

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/types/limits.generated';
 
@@ -6,7 +6,7 @@ import { createTextSchema } from './fieldSchemas';
 
 export interface TextRule {
   maxLength: number;
-  schema: z.ZodString;
+  schema: v.GenericSchema<string>;
 }
 
 function createTextRule(options: Parameters<typeof createTextSchema>[0]): TextRule {
@@ -36,5 +36,5 @@ export const TEXT_RULES = {
 };
 
 export function getTextError(text: string, rule: TextRule): string | undefined {
-  return rule.schema.safeParse(text).error?.issues[0]?.message;
+  return v.safeParse(rule.schema, text).issues?.[0].message;
 }

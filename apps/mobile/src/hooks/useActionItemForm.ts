@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -32,7 +32,7 @@ export function useActionItemForm(
     ...toFormValues(initialFields),
     ...parseDraft(drafts.getDraft(draftKey)),
   }));
-  const form = useForm({ resolver: zodResolver(actionItemFormSchema), defaultValues });
+  const form = useForm({ resolver: standardSchemaResolver(actionItemFormSchema), defaultValues });
 
   // The form still reports blur and submit events while its screen slides away.
   const isDiscardedRef = useRef(false);

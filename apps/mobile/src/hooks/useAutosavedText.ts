@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import * as v from 'valibot';
 
 import type { TextRule } from '@/domain/reportSchemas';
 
@@ -37,16 +38,16 @@ export function useAutosavedText({
   const hasDraft = draft !== '';
   // Showing the saved value during editing would remove a space that was just typed.
   const [typedText, setTypedText] = useState(savedValue);
-  const savedText = rule.schema.safeParse(typedText).data === savedValue ? typedText : savedValue;
+  const savedText = v.safeParse(rule.schema, typedText).output === savedValue ? typedText : savedValue;
   const text = hasDraft ? draft.slice(DRAFT_PREFIX.length) : savedText;
-  const result = rule.schema.safeParse(text);
-  const error = result.success ? getValueError?.(result.data) : result.error.issues[0]?.message;
+  const result = v.safeParse(rule.schema, text);
+  const error = result.success ? getValueError?.(result.output) : result.issues[0].message;
 
   const isDraftCurrent = (): boolean => hasDraft && draftStore.getDraft(draftKey) === draft;
 
   async function saveDraft(): Promise<void> {
     if (!isDraftCurrent() || !result.success || error !== undefined) return;
-    const value = result.data;
+    const value = result.output;
     if (value !== savedValue && !(await onSave(value))) return;
     if (isDraftCurrent()) setDraft('');
   }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   useForm,
   type DefaultValues,
@@ -6,13 +6,13 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import type { GenericSchema } from 'valibot';
 
 import { ApiError, type ApiErrorCode } from '@/services/apiError';
 import { getErrorMessage } from '@/services/errorMessages';
 
 interface RequestFormOptions<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+  schema: GenericSchema<Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<unknown>;
   /** The errors that appear under a field. Every other error becomes `formError`. */
@@ -32,7 +32,10 @@ export function useRequestForm<Values extends FieldValues>({
   sendRequest,
   fieldsByErrorCode = {},
 }: RequestFormOptions<Values>): RequestForm<Values> {
-  const form = useForm<Values, unknown, Values>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Values>({
+    resolver: standardSchemaResolver(schema),
+    defaultValues,
+  });
   const { isSubmitting, errors } = form.formState;
 
   async function sendValues(values: Values): Promise<void> {

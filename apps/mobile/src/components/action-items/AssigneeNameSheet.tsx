@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { MAX_ASSIGNEE_NAME_LENGTH, type Assignee } from '@/domain/assignees';
 import { createTextSchema } from '@/domain/fieldSchemas';
 
-const nameFormSchema = z.object({
+const nameFormSchema = v.object({
   name: createTextSchema({ maxLength: MAX_ASSIGNEE_NAME_LENGTH }),
 });
 
@@ -21,7 +21,7 @@ interface AssigneeNameSheetProps {
 /** Every way of closing the sheet keeps the typed name. */
 export function AssigneeNameSheet({ assignee, onClose }: AssigneeNameSheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: standardSchemaResolver(nameFormSchema),
     defaultValues: { name: assignee.name ?? '' },
   });
   const submitName = handleSubmit(({ name }) => onClose({ ...assignee, name: name || null }));

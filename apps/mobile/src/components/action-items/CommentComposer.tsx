@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/forms/TextField';
@@ -17,7 +18,7 @@ export function CommentComposer({ actionItemId }: { actionItemId: string }): Rea
   function addComment(): void {
     void draft.submit({
       parse: normalizeText,
-      getError: (comment) => commentSchema.safeParse({ comment }).error?.issues[0]?.message,
+      getError: (comment) => v.safeParse(commentSchema, { comment }).issues?.[0].message,
       save: (text) =>
         enqueueMutation({ type: 'actionItem/comment', actionItemId, commentId: createId(), text }),
     });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -22,7 +22,7 @@ export function SendBackSheet({ item, onSubmit, onClose }: SendBackSheetProps): 
   const drafts = useDraftStore();
   const draftKey = `sendBack:${item.id}`;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(commentSchema),
+    resolver: standardSchemaResolver(commentSchema),
     defaultValues: { comment: drafts.getDraft(draftKey) },
   });
 

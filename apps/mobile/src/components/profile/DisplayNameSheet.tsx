@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -22,7 +22,10 @@ export function DisplayNameSheet({
   onClose,
 }: DisplayNameSheetProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
-  const form = useForm({ resolver: zodResolver(displayNameFormSchema), values: { displayName } });
+  const form = useForm({
+    resolver: standardSchemaResolver(displayNameFormSchema),
+    values: { displayName },
+  });
   const saveName = form.handleSubmit(async (changes) => {
     if (await enqueueMutation({ type: 'account/update', changes })) onClose();
   });
