@@ -54,7 +54,9 @@ async function checkBundle(
   checkModules(platform, sources);
 
   const formatSize = async (filePaths: string[]): Promise<string> => {
-    const files = await Promise.all(filePaths.map((name) => stat(path.join(outputDirectory, name))));
+    const files = await Promise.all(
+      filePaths.map((name) => stat(path.join(outputDirectory, name))),
+    );
     return formatBytes(sum(files.map(({ size }) => size)));
   };
   const getAssetPaths = (extension: string): string[] =>

@@ -38,7 +38,8 @@ export function useAutosavedText({
   const hasDraft = draft !== '';
   // Showing the saved value during editing would remove a space that was just typed.
   const [typedText, setTypedText] = useState(savedValue);
-  const savedText = v.safeParse(rule.schema, typedText).output === savedValue ? typedText : savedValue;
+  const savedText =
+    v.safeParse(rule.schema, typedText).output === savedValue ? typedText : savedValue;
   const text = hasDraft ? draft.slice(DRAFT_PREFIX.length) : savedText;
   const result = v.safeParse(rule.schema, text);
   const error = result.success ? getValueError?.(result.output) : result.issues[0].message;
