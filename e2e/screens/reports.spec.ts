@@ -14,7 +14,7 @@ test('report list and view', async ({ page, inspectScreen, saveDocument }) => {
 
   await getButton('Search reports').click();
   await page.getByRole('searchbox').fill('zebra');
-  await inspectScreen('reports-search-empty', getText('Nothing found'));
+  await inspectScreen('reports-search-empty', getText('No reports match'));
   await page.getByRole('searchbox').fill('bolts');
   await inspectScreen('reports-search', getReportCard(page, PICKING_REPORT.title!));
 

@@ -78,7 +78,7 @@ test('offline, then refused changes', async ({ page, context, account, api, insp
   await api.DELETE('/action-items/{action_item_id}', { params });
   await context.setOffline(false);
   await expect(getAlert()).toBeVisible();
-  await inspectScreen('item-deleted-toast', getText('This action item was deleted'));
+  await inspectScreen('item-deleted-toast', getText('This action item is no longer here'));
 
   await page.reload();
   await openTab(page, 'Profile');
