@@ -1,21 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { createActionItem, createUniqueEmail, getActionItem } from '../dev/api/actionItems';
 import { getData } from '../dev/api/client';
 import { createReport } from '../dev/api/reports';
 import { extractCode } from '../dev/smtp/Inbox';
 import { openTab, pickDate, signIn } from './support/app';
+import { getCard } from './support/board';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const TITLE = 'Label the bins';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getCard(page: Page) {
-  return getButton(page, new RegExp(`^${TITLE}`));
-}
 
 test('a new item appears in To Do and both assignees get an email', async ({
   page,
@@ -29,10 +21,10 @@ test('a new item appears in To Do and both assignees get an email', async ({
   await openTab(page, 'Board');
   await getButton(page, 'Add action item').last().click();
 
-  await page.getByRole('textbox', { name: 'Title' }).fill(TITLE);
-  await page
-    .getByRole('textbox', { name: 'Assignees' })
-    .fill(`Line Lead <${leadEmail}>; ${qaEmail}, ${qaEmail.toUpperCase()}`);
+  await getField(page, 'Title').fill(TITLE);
+  await getField(page, 'Assignees').fill(
+    `Line Lead <${leadEmail}>; ${qaEmail}, ${qaEmail.toUpperCase()}`,
+  );
   await getButton(page, /^Due date/).click();
   await pickDate(page, '2031-03-01');
   await getButton(page, /^Linked report/).click();
@@ -40,7 +32,7 @@ test('a new item appears in To Do and both assignees get an email', async ({
   await getButton(page, 'Save').click();
 
   await expect(page.getByTestId('column-todo')).toContainText(TITLE);
-  await getCard(page).click();
+  await getCard(page, TITLE).click();
   await expect(page.getByText(/^Email sent/)).toHaveCount(2);
   const { items } = await getData(api.GET('/action-items'));
   expect(items).toMatchObject([{ dueDate: '2031-03-01', reportId: report.id }]);
@@ -57,10 +49,10 @@ test('editing an item emails only the added assignee', async ({ page, account, a
   await createActionItem(api, { title: TITLE, assignees: [{ email: firstEmail }] });
   await signIn(page, account);
   await openTab(page, 'Board');
-  await getCard(page).click();
+  await getCard(page, TITLE).click();
 
   await getButton(page, 'Edit').click();
-  await page.getByRole('textbox', { name: 'Assignees' }).fill(addedEmail);
+  await getField(page, 'Assignees').fill(addedEmail);
   await getButton(page, 'Save').click();
 
   await expect(page.getByText(/^Email sent/)).toHaveCount(2);
@@ -84,7 +76,7 @@ test('Send back requires a comment, then emails it to the assignee', async ({
   await signIn(page, account);
   await openTab(page, 'Board');
   await page.getByRole('tab', { name: /^In Review/ }).click();
-  await getCard(page).click();
+  await getCard(page, TITLE).click();
   await expect(page.getByRole('img', { name: 'Status: In Review' })).toBeVisible();
 
   await getButton(page, 'Send back').click();

@@ -165,6 +165,27 @@ test('a long column shows a newly added item without mounting every card', async
   expect(await getCard(page, TITLE).count()).toBeLessThan(cardCount);
 });
 
+test('a column keeps its scroll offset when an item arrives behind another screen', async ({
+  page,
+  account,
+  api,
+  context,
+}) => {
+  await createActionItem(api, { title: 'First' });
+  for (let index = 0; index < 10; index += 1) await createActionItem(api);
+  await openBoard(page, account);
+  await getCard(page, 'First').tap();
+
+  await context.setOffline(true);
+  await createActionItem(api);
+  await context.setOffline(false);
+  await expect(page.getByLabel('To Do, 12 items')).toBeAttached({ timeout: 45_000 });
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+  await getStatusTile(page, 'todo').tap({ trial: true });
+  await expect(getCard(page, 'First')).toBeInViewport();
+});
+
 test('a drag that the system cancels changes nothing', async ({ page, account, api }) => {
   await createActionItem(api, { isAcknowledged: true });
   await openBoard(page, account);

@@ -5,7 +5,9 @@ import { getData } from '../dev/api/client';
 import { createReport } from '../dev/api/reports';
 import { extractLink } from '../dev/smtp/Inbox';
 import { openTab, signIn } from './support/app';
+import { getCard } from './support/board';
 import { expect, test } from './support/fixtures';
+import { getReportCard } from './support/reports';
 
 const ITEM_TITLE = 'Label the bins';
 const REPORT_TITLE = 'Fewer picking errors';
@@ -13,11 +15,7 @@ const HOUR_MS = 3_600_000;
 
 async function openActionItem(page: Page) {
   await openTab(page, 'Board');
-  await page.getByRole('button', { name: new RegExp(`^${ITEM_TITLE}`) }).click();
-}
-
-async function openReport(page: Page) {
-  await page.getByRole('button', { name: new RegExp(`^${REPORT_TITLE}`) }).click();
+  await getCard(page, ITEM_TITLE).click();
 }
 
 function readLinkUrl(page: Page) {
@@ -123,7 +121,7 @@ test('a shared report is readable until the owner stops sharing', async ({
     isComplete: true,
   });
   await signIn(page, account);
-  await openReport(page);
+  await getReportCard(page, REPORT_TITLE).click();
   await page.getByRole('button', { name: 'Share a link' }).click();
   await page.getByRole('button', { name: 'Create link' }).click();
 
@@ -148,7 +146,7 @@ test('ideas from a phone without JavaScript appear in the editor until the link 
 }) => {
   await createReport(api, { title: REPORT_TITLE, participants: { Ana: 'Red', Ben: 'Blue' } });
   await signIn(page, account);
-  await openReport(page);
+  await getReportCard(page, REPORT_TITLE).click();
   await page.getByRole('tab', { name: /^Ideas/ }).click();
   await page.getByRole('button', { name: /^Ideas from any phone/ }).click();
   await page.getByRole('button', { name: 'Show QR code' }).click();

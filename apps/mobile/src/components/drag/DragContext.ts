@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { PanGesture } from 'react-native-gesture-handler';
+import type { GestureTouchEvent, PanGesture } from 'react-native-gesture-handler';
 
 import type { ActiveDrag, DragRegistry, DragValues } from './types';
 
@@ -9,6 +9,8 @@ interface DragContextValue {
   panGesture: PanGesture;
   /** A worklet. */
   liftRow: (listId: string, itemId: string) => void;
+  /** A worklet. */
+  isMouseDrag: (event: GestureTouchEvent) => boolean;
   activeDrag: ActiveDrag | null;
   /** The number of drops that have changed each list. */
   dropCounts: Record<string, number>;

@@ -64,7 +64,7 @@ export function DragProvider({
     [canDrop, finishDrag, registry],
   );
 
-  const { values, panGesture, liftRow } = useDragGesture(startDrag);
+  const { values, panGesture, liftRow, isMouseDrag } = useDragGesture(startDrag);
 
   // Every drag ends with a new `dropCounts`. Resetting before that commit, which shows the new
   // order, would move the rows back for a frame.
@@ -75,8 +75,8 @@ export function DragProvider({
   }, [dropCounts, values]);
 
   const context = useMemo(
-    () => ({ values, registry, panGesture, liftRow, activeDrag, dropCounts }),
-    [activeDrag, dropCounts, liftRow, panGesture, registry, values],
+    () => ({ values, registry, panGesture, liftRow, isMouseDrag, activeDrag, dropCounts }),
+    [activeDrag, dropCounts, isMouseDrag, liftRow, panGesture, registry, values],
   );
 
   return (

@@ -16,18 +16,24 @@ interface DragRowProps {
 }
 
 export function DragRow({ listId, itemId, index, rowGap, children }: DragRowProps): ReactElement {
-  const { panGesture, liftRow, activeDrag } = useDragContext();
+  const { panGesture, liftRow, isMouseDrag, activeDrag } = useDragContext();
 
   const liftGesture = useMemo(
     () =>
       Gesture.LongPress()
         .minDuration(LIFT_DELAY_MS)
         .simultaneousWithExternalGesture(panGesture)
+        .onTouchesMove((event) => {
+          'worklet';
+          if (isMouseDrag(event)) {
+            liftRow(listId, itemId);
+          }
+        })
         .onStart(() => {
           'worklet';
           liftRow(listId, itemId);
         }),
-    [itemId, liftRow, listId, panGesture],
+    [isMouseDrag, itemId, liftRow, listId, panGesture],
   );
 
   if (activeDrag?.itemId === itemId) {

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import {
   Gesture,
+  PointerType,
   State,
   type GestureTouchEvent,
   type PanGesture,
@@ -11,10 +12,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Gap } from './geometry';
 import type { DragValues, TouchPhase } from './types';
 
+const MOUSE_POINTER_TYPE = PointerType.MOUSE;
+const MOUSE_LIFT_DISTANCE = 6;
+
 interface DragGesture {
   values: DragValues;
   panGesture: PanGesture;
   liftRow: (listId: string, itemId: string) => void;
+  /** A worklet. A mouse scrolls by wheel, so its drags need no long press. */
+  isMouseDrag: (event: GestureTouchEvent) => boolean;
 }
 
 /**
@@ -25,6 +31,7 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
   const phase = useSharedValue<TouchPhase>('idle');
   const pointer = useSharedValue({ x: 0, y: 0 });
   const liftPointer = useSharedValue({ x: 0, y: 0 });
+  const pressPoint = useSharedValue({ x: 0, y: 0 });
   const gap = useSharedValue<Gap | null>(null);
   const hoveredTargetId = useSharedValue<string | null>(null);
   const isPanTracking = useSharedValue(false);
@@ -42,6 +49,18 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
     [isPanTracking, liftPointer, onLift, phase, pointer],
   );
 
+  const isMouseDrag = useCallback(
+    ({ pointerType, allTouches: [touch] }: GestureTouchEvent) => {
+      'worklet';
+      if (pointerType !== MOUSE_POINTER_TYPE || !touch) {
+        return false;
+      }
+      const { x, y } = pressPoint.get();
+      return Math.hypot(touch.absoluteX - x, touch.absoluteY - y) > MOUSE_LIFT_DISTANCE;
+    },
+    [pressPoint],
+  );
+
   const panGesture = useMemo(() => {
     function trackPointer({ allTouches: [touch] }: GestureTouchEvent): void {
       'worklet';
@@ -53,8 +72,9 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
     return Gesture.Pan()
       .manualActivation(true)
       .maxPointers(1)
-      .onBegin(() => {
+      .onBegin(({ absoluteX, absoluteY }) => {
         'worklet';
+        pressPoint.set({ x: absoluteX, y: absoluteY });
         isPanTracking.set(true);
       })
       .onTouchesDown(trackPointer)
@@ -72,12 +92,12 @@ export function useDragGesture(onLift: (listId: string, itemId: string) => void)
           phase.set(isSuccess ? 'released' : 'cancelled');
         }
       });
-  }, [isPanTracking, phase, pointer]);
+  }, [isPanTracking, phase, pointer, pressPoint]);
 
   const values = useMemo(
     () => ({ phase, pointer, liftPointer, gap, hoveredTargetId }),
     [gap, hoveredTargetId, liftPointer, phase, pointer],
   );
 
-  return { values, panGesture, liftRow };
+  return { values, panGesture, liftRow, isMouseDrag };
 }

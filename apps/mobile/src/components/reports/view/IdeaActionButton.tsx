@@ -22,9 +22,9 @@ export function IdeaActionButton({
   const item = actionItems.find(({ title }) => title === ideaTitle);
   return item ? (
     <IconButton
-      icon="checkmark-circle"
+      icon="clipboard"
       label={`Open the action item: ${idea.text}`}
-      size={22}
+      size={20}
       onPress={() => navigation.navigate('ActionItemDetail', { actionItemId: item.id })}
     />
   ) : (

@@ -108,7 +108,8 @@ export function ReportContents({
                 onChange={onGroupingChange}
               />
               <Text variant="caption" color="textSecondary">
-                Tap an idea’s clipboard to turn it into an action item.
+                Tap an idea’s clipboard to turn it into an action item. A blue one has an item
+                already.
               </Text>
             </>
           )}
