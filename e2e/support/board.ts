@@ -1,10 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { STATUS_LABELS, type Status } from '@/domain/transitions';
+import { STATUS_LABELS } from '@/domain/transitions';
+import type { ActionItemStatus } from '@/types/api';
 
-export const getColumn = (page: Page, status: Status) => page.getByTestId(`column-${status}`);
+export const getColumn = (page: Page, status: ActionItemStatus) =>
+  page.getByTestId(`column-${status}`);
 
-export const getStatusTile = (page: Page, status: Status) =>
+export const getStatusTile = (page: Page, status: ActionItemStatus) =>
   page.getByRole('tab', { name: new RegExp(`^${STATUS_LABELS[status]},`) });
 
 export const getCard = (scope: Page | Locator, title: string) =>
@@ -13,7 +15,7 @@ export const getCard = (scope: Page | Locator, title: string) =>
 export const getLiftedRow = (page: Page) => page.getByTestId('lifted-row');
 
 /** Returns the titles in visual order, which differs from DOM order in a recycling list. */
-export function getCardTitles(page: Page, status: Status) {
+export function getCardTitles(page: Page, status: ActionItemStatus) {
   return getColumn(page, status)
     .getByRole('button', { name: /, assigned to / })
     .evaluateAll((cards) =>
@@ -23,7 +25,7 @@ export function getCardTitles(page: Page, status: Status) {
     );
 }
 
-export async function showColumn(page: Page, status: Status) {
+export async function showColumn(page: Page, status: ActionItemStatus) {
   await getStatusTile(page, status).tap();
   await expect(getColumn(page, status)).toBeInViewport({ ratio: 1 });
 }

@@ -129,6 +129,9 @@ test('two devices converge and lose no text under faults', async ({ backend, cre
       expect(getVisibleData(device.state.data.view)).toEqual(getVisibleData(serverData));
       await device.launch();
       expect(getVisibleData(device.state.data.view)).toEqual(getVisibleData(serverData));
+      expect(device.state.unsavedChanges.map(({ errorCode }) => errorCode)).not.toContain(
+        'color_taken',
+      );
     }
     expectTextToBeAccountedFor(devices, serverData);
     expectOneStatusChangePerMove(devices, initialData, serverData);

@@ -9,8 +9,8 @@ interface SoftDeletable {
   deletedAt: string | null;
 }
 
-function compareTimesDescending(a: string | null, b: string | null): number {
-  return Date.parse(b ?? '') - Date.parse(a ?? '');
+function compareTimesDescending(a: string, b: string): number {
+  return Date.parse(b) - Date.parse(a);
 }
 
 function compareReports(a: Report, b: Report): number {
@@ -23,9 +23,7 @@ function filterActive<Entity extends SoftDeletable>(entities: Entity[]): Entity[
 }
 
 function filterDeleted<Entity extends SoftDeletable>(entities: Entity[]): Entity[] {
-  return entities
-    .filter((entity) => entity.deletedAt !== null)
-    .sort((a, b) => compareTimesDescending(a.deletedAt, b.deletedAt));
+  return entities.filter((entity) => entity.deletedAt !== null);
 }
 
 const selectAllReports = (state: RootState): Report[] => state.data.view.reports;
