@@ -16,7 +16,7 @@ export function PhoneFrame(): ReactElement {
       <iframe title="Teian" src={window.location.href} allow="clipboard-write" />
       <aside>
         <h1>Teian preview</h1>
-        <p>The phone app, running in your browser. Press and hold with the mouse to drag a card.</p>
+        <p>The phone app, running in your browser. Drag cards with the mouse.</p>
         {TEST_LOGINS.map(({ role, displayName, email, password }) => (
           <section key={email}>
             <strong>
