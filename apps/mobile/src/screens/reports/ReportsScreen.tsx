@@ -12,6 +12,7 @@ import { SkeletonList } from '@/components/common/Skeleton';
 import { ReportList } from '@/components/reports/list/ReportList';
 import { searchReports } from '@/domain/reportSearch';
 import { useCreateReport } from '@/hooks/useCreateReport';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -20,7 +21,7 @@ import { selectHasDeletedEntities } from '@/store/selectors/reports';
 import { selectLoadStatus } from '@/store/selectors/sync';
 
 export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactElement {
-  const reports = useAppSelector(selectReports);
+  const reports = useFocusedSelector(selectReports);
   const hasDeletedEntities = useAppSelector(selectHasDeletedEntities);
   const loadStatus = useAppSelector(selectLoadStatus);
   const { refresh } = useRefresh();
