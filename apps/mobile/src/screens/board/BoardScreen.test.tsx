@@ -66,6 +66,7 @@ it('offers to show all items when a search matches none', async () => {
 
   await pressButton('Search');
   await enterText('Search action items', 'clamps');
+  await screen.findByText('No action items match');
   await pressButton('Show all items');
 
   expect(getCard('First')).toBeOnTheScreen();

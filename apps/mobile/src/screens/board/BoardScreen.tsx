@@ -75,12 +75,7 @@ export function BoardScreen({ navigation, route }: TabScreenProps<'Board'>): Rea
     >
       <FilterBar filter={filter} onSelectReport={selectReport} onToggleOverdue={toggleOverdue} />
       {isSearchOpen && (
-        <SearchField
-          label="Search action items"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoFocus
-        />
+        <SearchField label="Search action items" onSearch={setSearchText} autoFocus />
       )}
       {hasCards && <StatusTiles columns={columns} pager={pager} />}
     </ScreenHeader>

@@ -92,14 +92,7 @@ export function ReportsScreen({ navigation }: TabScreenProps<'Reports'>): ReactE
         )
       }
     >
-      {isSearching && (
-        <SearchField
-          label="Search titles and ideas"
-          value={query}
-          onChangeText={setQuery}
-          autoFocus
-        />
-      )}
+      {isSearching && <SearchField label="Search titles and ideas" onSearch={setQuery} autoFocus />}
     </ScreenHeader>
   );
 
