@@ -88,14 +88,22 @@ def delete_queued_email_jobs(session: Session, action_item: ActionItem) -> None:
 
 
 def requeue_unsent_assignments(session: Session, action_item: ActionItem) -> None:
-    unsent_assignments = [
-        assignment
-        for assignment in action_item.assignments
-        if assignment.last_email_status == EmailStatus.QUEUED
-    ]
+    """Queue the email for the item's present state, for each assignee who has not had it."""
     comment = find_send_back_comment(session, action_item)
     kind = EmailKind.SENT_BACK if comment else EmailKind.ASSIGNED
-    enqueue_assignee_emails(session, action_item, unsent_assignments, kind, comment)
+    notified_ids = session.scalars(
+        select(EmailJob.assignment_id).filter_by(
+            action_item_id=action_item.id, kind=kind, comment=comment
+        )
+    ).all()
+    for assignment in action_item.assignments:
+        if assignment.last_email_status != EmailStatus.QUEUED:
+            continue
+        if assignment.id in notified_ids:
+            # The deleted job was a reminder, or a send back that a later move has outdated.
+            refresh_email_status(session, assignment)
+        else:
+            enqueue_assignee_emails(session, action_item, [assignment], kind, comment)
 
 
 def requeue_failed_email_job(session: Session, job: EmailJob) -> None:

@@ -176,6 +176,21 @@ def test_restore_requeues_an_unsent_send_back_with_its_comment(client, deliver_d
     assert "Bin 14 needs a label" in email.text
 
 
+def test_restore_does_not_repeat_the_assignment_for_an_outdated_send_back(
+    client, deliver_due_emails
+):
+    item = create_action_item(client, status="in_review")
+    deliver_due_emails()
+    move_action_item(client, item, "in_progress", comment="Bin 14 needs a label")
+    move_action_item(client, item, "in_review")
+    read_json(client.delete(f"/action-items/{item['id']}"))
+
+    restored_item = read_json(client.post(f"/action-items/{item['id']}/restore"))
+
+    assert deliver_due_emails() == []
+    assert restored_item["assignments"][0]["lastEmailStatus"] == "sent"
+
+
 def test_restore_requeues_an_unsent_email_although_a_later_job_failed(
     client, assignee_client, session, session_factory, settings, smtp_server, deliver_due_emails
 ):
