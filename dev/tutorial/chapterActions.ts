@@ -84,7 +84,7 @@ export function buildChapterActions(page: Page): Record<ChapterId, () => Promise
     async addActionItem() {
       await tapButton(`Turn into an action item: ${CHOSEN_IDEA}`);
       await pauseForReading();
-      await typeText('Assignees', 'Jo Park <jo@example.com>,');
+      await typeText('Assignees', 'Jo Park <jo@example.com>');
       await pauseForReading();
       await tapButton('Save');
       await pauseForReading();
