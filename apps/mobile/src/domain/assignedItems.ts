@@ -1,6 +1,6 @@
 import type { AssignedItem } from '@/types/api';
 
-import { isWithAssignees } from './reminders';
+import { isWithAssignees } from './transitions';
 
 const LAST_DATE = '9999-12-31';
 

@@ -1,10 +1,9 @@
 import {
   BASE_PALETTE,
-  FULL_PALETTE,
   findFreeColor,
+  FULL_PALETTE,
   getContrastColor,
   getContrastRatio,
-  getInitials,
   getSelectablePalette,
   getTintColors,
 } from './colors';
@@ -56,19 +55,5 @@ describe('findFreeColor', () => {
 
   it('returns undefined when every color is used', () => {
     expect(findFreeColor(allColors)).toBeUndefined();
-  });
-});
-
-describe('getInitials', () => {
-  it.each([
-    ['Maya Ortiz', 'MO'],
-    ['  maya  de la cruz ', 'MC'],
-    ['Dev', 'D'],
-    ['line.lead', 'LL'],
-    ['Jo (QA)', 'JQ'],
-    ['王芳', '王'],
-    ['🔧', '🔧'],
-  ])('abbreviates %j as %j', (name, expectedInitials) => {
-    expect(getInitials(name)).toBe(expectedInitials);
   });
 });

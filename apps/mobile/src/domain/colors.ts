@@ -128,10 +128,3 @@ export function getTintColors(
     borderColor: blendColors(hex, surfaceHex, 0.28),
   };
 }
-
-/** Returns the first letters of the first and last word of `name`, in upper case. */
-export function getInitials(name: string): string {
-  const firstLetters = name.split(/[\s._]+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  const initials = firstLetters.length > 1 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
-  return initials.join('').toUpperCase() || Array.from(name.trim()).slice(0, 1).join('');
-}

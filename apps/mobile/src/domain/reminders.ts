@@ -1,13 +1,10 @@
 import { addHours } from 'date-fns/addHours';
 
-import type { ActionItem, ActionItemStatus } from '@/types/api';
+import type { ActionItem } from '@/types/api';
+
+import { isWithAssignees } from './transitions';
 
 const REMINDER_INTERVAL_HOURS = 24;
-
-/** Tells whether the assignees, rather than the assignor, have the next step. */
-export function isWithAssignees(status: ActionItemStatus): boolean {
-  return status === 'todo' || status === 'in_progress';
-}
 
 export function hasAssigneeToRemind({ status, assignments }: ActionItem): boolean {
   return (

@@ -2,6 +2,7 @@ import normalizationTable from '../../../../test-cases/text-normalization.json';
 import {
   countCharacters,
   getAssigneeName,
+  getInitials,
   normalizeEmail,
   normalizeLine,
   normalizeText,
@@ -35,4 +36,18 @@ it('truncates without splitting an emoji', () => {
 
 it('falls back to the local part for an assignee without a name', () => {
   expect(getAssigneeName({ name: null, email: 'line.lead@example.com' })).toBe('line.lead');
+});
+
+describe('getInitials', () => {
+  it.each([
+    ['Maya Ortiz', 'MO'],
+    ['  maya  de la cruz ', 'MC'],
+    ['Dev', 'D'],
+    ['line.lead', 'LL'],
+    ['Jo (QA)', 'JQ'],
+    ['王芳', '王'],
+    ['🔧', '🔧'],
+  ])('abbreviates %j as %j', (name, expectedInitials) => {
+    expect(getInitials(name)).toBe(expectedInitials);
+  });
 });

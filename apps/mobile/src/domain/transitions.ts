@@ -24,6 +24,11 @@ export function needsAcknowledgement(item: MoveSource): boolean {
   return item.status === 'todo' && !item.acknowledged;
 }
 
+/** Tells whether the assignees, rather than the assignor, have the next step. */
+export function isWithAssignees(status: ActionItemStatus): boolean {
+  return status === 'todo' || status === 'in_progress';
+}
+
 export function isSendBack(fromStatus: ActionItemStatus, toStatus: ActionItemStatus): boolean {
   return fromStatus === 'in_review' && toStatus === 'in_progress';
 }

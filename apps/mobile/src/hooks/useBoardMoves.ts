@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { getMoveRefusal, STATUS_LABELS, STATUSES } from '@/domain/transitions';
+import { getMoveRefusal, isSendBack, STATUS_LABELS, STATUSES } from '@/domain/transitions';
 import { useAppStore } from '@/store/hooks';
 import { selectActionItemById } from '@/store/selectors/entities';
 
@@ -41,7 +41,8 @@ export function useBoardMoves(): BoardMoves {
     async ({ itemId, toListId, beforeId }: CardDrop) => {
       const toStatus = STATUSES.find((status) => status === toListId);
       if (!toStatus) return false;
-      if (selectActionItemById(store.getState(), itemId)?.status === toStatus) {
+      const fromStatus = selectActionItemById(store.getState(), itemId)?.status;
+      if (fromStatus === toStatus) {
         return enqueueMutation({
           type: 'actionItem/update',
           actionItemId: itemId,
@@ -49,7 +50,8 @@ export function useBoardMoves(): BoardMoves {
         });
       }
       const isMoved = await moveActionItem(itemId, toStatus, beforeId);
-      if (isMoved) showToast({ message: `Moved to ${STATUS_LABELS[toStatus]}`, tone: 'success' });
+      const verb = fromStatus && isSendBack(fromStatus, toStatus) ? 'Sent back' : 'Moved';
+      if (isMoved) showToast({ message: `${verb} to ${STATUS_LABELS[toStatus]}`, tone: 'success' });
       return isMoved;
     },
     [enqueueMutation, moveActionItem, showToast, store],

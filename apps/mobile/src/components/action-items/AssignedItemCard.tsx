@@ -7,8 +7,8 @@ import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { isWithAssignees } from '@/domain/reminders';
 import { buildCommentTimeline } from '@/domain/timeline';
+import { isWithAssignees } from '@/domain/transitions';
 import { spacing } from '@/theme/layout';
 import type { AssignedItem } from '@/types/api';
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MoveDialogs } from '@/components/board/MoveDialogs';
@@ -7,10 +7,10 @@ import { Button } from '@/components/common/Button';
 import { needsAcknowledgement, STATUS_LABELS } from '@/domain/transitions';
 import { useEnqueueMutation } from '@/hooks/useEnqueueMutation';
 import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
+import { useIsRecentlyChanged } from '@/hooks/useIsRecentlyChanged';
 import { useMoveActionItem } from '@/hooks/useMoveActionItem';
 import type { ActionItem, ActionItemStatus } from '@/types/api';
 
-// The next step's button replaces the one just pressed, so a double tap would take two steps.
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface NextStepBarProps {
@@ -21,21 +21,18 @@ interface NextStepBarProps {
 export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   const { moveActionItem, dialogProps } = useMoveActionItem();
-  const [isThrottled, setIsThrottled] = useState(false);
-  useEffect(() => {
-    if (!isThrottled) return;
-    const timer = setTimeout(() => setIsThrottled(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [isThrottled]);
-
   const isUnacknowledged = needsAcknowledgement(item);
 
+  // The next step's button replaces the one just pressed, so a double tap would take two steps.
+  const isThrottled = useIsRecentlyChanged(
+    `${item.status}:${item.acknowledged}`,
+    DOUBLE_TAP_INTERVAL_MS,
+  );
   const isCompactWidth = useIsCompactWidth();
   const hasIcons = item.status !== 'in_review' || !isCompactWidth;
   const nextStepIcon = isUnacknowledged || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
 
   function takeNextStep(): void {
-    setIsThrottled(true);
     void (isUnacknowledged
       ? enqueueMutation({ type: 'actionItem/acknowledge', actionItemId: item.id })
       : moveActionItem(item.id, nextStatus));
@@ -49,7 +46,7 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
           icon={hasIcons ? 'arrow-undo-outline' : undefined}
           label="Send back"
           isDisabled={isThrottled}
-          onPress={() => moveActionItem(item.id, 'in_progress')}
+          onPress={() => void moveActionItem(item.id, 'in_progress')}
           style={styles.button}
         />
       )}

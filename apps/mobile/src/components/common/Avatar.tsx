@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getContrastColor, getInitials } from '@/domain/colors';
+import { getContrastColor } from '@/domain/colors';
+import { getInitials } from '@/domain/text';
 import { radii } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 

@@ -20,7 +20,7 @@ export function LinkAddress({ url, title }: LinkAddressProps): ReactElement {
   const showToast = useToast();
 
   function showFailure(): void {
-    showToast({ message: "That didn't work. Hold the address to copy it.", tone: 'error' });
+    showToast({ message: 'That didn’t work. Hold the address to copy it.', tone: 'error' });
   }
 
   async function copyUrl(): Promise<void> {

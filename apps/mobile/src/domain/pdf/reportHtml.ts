@@ -1,6 +1,6 @@
 import type { ActionItem, Report } from '@/types/api';
 
-import { getContrastColor, getInitials, getTintColors } from '../colors';
+import { getContrastColor, getTintColors } from '../colors';
 import { formatCalendarDate, formatLongCalendarDate } from '../dates';
 import {
   getContributions,
@@ -10,7 +10,7 @@ import {
   type IdeaGroup,
   type IdeaGrouping,
 } from '../ideaGroups';
-import { formatCount, getAssigneeName } from '../text';
+import { formatCount, getAssigneeName, getInitials } from '../text';
 import { STATUS_LABELS } from '../transitions';
 import { html, type Markup } from './html';
 import { REPORT_CSS } from './reportStyles';

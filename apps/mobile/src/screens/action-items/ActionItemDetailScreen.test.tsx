@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { selectActionItemById } from '@/store/selectors/entities';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildActionItem, buildAssignment } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderWithProviders';
-import { pressButton } from '@/testing/userActions';
+import { enterText, pressButton } from '@/testing/userActions';
 import type { ActionItem } from '@/types/api';
 
 import { ActionItemDetailScreen } from './ActionItemDetailScreen';
@@ -37,6 +37,17 @@ it('disables the next step briefly, so that a double tap takes one step', async 
   expect(await screen.findByRole('button', { name: 'Move to In Review' })).toBeDisabled();
 });
 
+it('disables the next step briefly after a send back, whose button covered it', async () => {
+  jest.useFakeTimers();
+  renderDetail({ status: 'in_review' });
+  await pressButton('Send back');
+  await enterText('What needs to change?', 'Bin 14');
+
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Send back' }).at(-1)!);
+
+  expect(await screen.findByRole('button', { name: 'Move to In Review' })).toBeDisabled();
+});
+
 it('points out an assignee’s confirmation without acknowledging the item', () => {
   const assignment = buildAssignment({ name: 'Sara', receiptConfirmedAt: '2027-01-05T08:00:00Z' });
   renderDetail({ assignments: [assignment] });
@@ -47,7 +58,7 @@ it('points out an assignee’s confirmation without acknowledging the item', () 
 
 it('adds a comment and clears the field', async () => {
   const { getItem } = renderDetail();
-  fireEvent.changeText(screen.getByLabelText('Comment'), ' Parts arrive Friday. ');
+  await enterText('Comment', ' Parts arrive Friday. ');
 
   await pressButton('Add comment');
 
@@ -57,7 +68,7 @@ it('adds a comment and clears the field', async () => {
 
 it('refuses a blank comment', async () => {
   const { getItem } = renderDetail();
-  fireEvent.changeText(screen.getByLabelText('Comment'), '  ');
+  await enterText('Comment', '  ');
 
   await pressButton('Add comment');
 
