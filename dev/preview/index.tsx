@@ -12,7 +12,7 @@ import { DatePicker } from './standIns/DatePicker';
 import { shareLink } from './standIns/linkSharing';
 import { createPdf, sharePdf } from './standIns/pdfSharing';
 import { tokenStorage } from './standIns/tokenStorage';
-import './textInput.css';
+import './browserOverrides.css';
 
 const deviceServices: DeviceServices = {
   tokenStorage,

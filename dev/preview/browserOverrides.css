@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A modal's backdrop takes the focus, which would outline the whole window. */
+[aria-modal] [tabindex='-1'] {
+  outline: none;
+}
