@@ -45,10 +45,14 @@ async function writeChangedEntities(
   if (previous === next) return;
   const previousById = indexById(previous);
   const changedEntities = next.filter((entity) => entity !== previousById.get(entity.id));
-  await storage.writeValues(
-    collection,
-    changedEntities.map((entity) => [entity.id, entity]),
-  );
+  try {
+    await storage.writeValues(collection, [...indexById(changedEntities)]);
+  } catch (error) {
+    // A partial write would keep the storage full, and then no mutation could be stored.
+    const addedIds = changedEntities.map(({ id }) => id).filter((id) => !previousById.has(id));
+    await storage.removeValues(collection, addedIds);
+    throw error;
+  }
   for (const entity of next) previousById.delete(entity.id);
   await storage.removeValues(collection, [...previousById.keys()]);
 }
@@ -59,6 +63,8 @@ export async function writeCache(
   previous: Cache,
   next: Cache,
 ): Promise<void> {
+  // After a failed read, storage may hold cursors for entities that `previous` lacks.
+  if (previous.cursors === null) await storage.removeValues('documents', ['cursors']);
   for (const name of ['reports', 'actionItems'] as const) {
     await writeChangedEntities(storage, name, previous.snapshot[name], next.snapshot[name]);
   }

@@ -22,6 +22,14 @@ function failNextRead({ storage }: TestDevice, collection: string) {
   });
 }
 
+/** The next write stores its values and then fails, as on iOS or when storage runs out midway. */
+function failAfterNextWrite({ storage }: TestDevice) {
+  jest.spyOn(storage, 'multiSet').mockImplementationOnce(async (entries) => {
+    for (const [key, value] of entries) storage.values.set(key, value);
+    throw new Error('No space left on device');
+  });
+}
+
 function getSinceRevision(api: StubApi) {
   return api.requests.findLast(({ url }) => url === '/action-items')?.params.sinceRevision;
 }
@@ -80,10 +88,7 @@ it('resolves false and shows nothing but a toast if a mutation cannot be stored'
 
 it('does not send a mutation whose failed write left it in storage, as on iOS', async () => {
   const { device } = await createSyncedDevice({ actionItems: [item] });
-  jest.spyOn(device.storage, 'multiSet').mockImplementationOnce(async (entries) => {
-    for (const [key, value] of entries) device.storage.values.set(key, value);
-    throw new Error('Failed to write manifest file');
-  });
+  failAfterNextWrite(device);
   await device.store.dispatch(enqueueMutation(buildRename('Renamed')));
 
   await device.launch();
@@ -124,6 +129,30 @@ it('does not store a cursor whose entities could not be stored', async () => {
   await device.worker.synchronize();
 
   expect(getSinceRevision(api)).toBe(7);
+});
+
+it('frees the storage that a pull took before its write failed', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  const keys = await device.storage.getAllKeys();
+  api.actionItems = [{ ...item, title: 'Renamed' }, buildActionItem()];
+  failAfterNextWrite(device);
+
+  await device.worker.synchronize();
+
+  expect(await device.storage.getAllKeys()).toEqual(keys);
+});
+
+it('pulls everything again after a failed cache read and then a failed write', async () => {
+  const { api, device } = await createSyncedDevice({ actionItems: [item] });
+  failNextRead(device, 'actionItems');
+  await device.launch();
+  failAfterNextWrite(device);
+  await device.worker.synchronize();
+
+  await device.launch();
+  await device.worker.synchronize();
+
+  expect(getSinceRevision(api)).toBe(0);
 });
 
 it('leaves storage untouched if the queue cannot be read, so the next launch has it', async () => {
