@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { AWARD_DESCRIPTIONS } from '@/content/awards';
 import { formatTimestampDate } from '@/domain/dates';
@@ -14,6 +15,8 @@ import { AwardBadge } from './AwardBadge';
 
 /** Fits the longest word at a font scale of 1. */
 const MIN_CARD_WIDTH = 80;
+
+const BADGE_SIZE = 68;
 
 export function AwardCard({ award }: { award: Award }): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -29,7 +32,7 @@ export function AwardCard({ award }: { award: Award }): ReactElement {
       aria-label={`${title}. ${criterion}. ${status}`}
       style={[styles.card, { minWidth: MIN_CARD_WIDTH * fontScale }]}
     >
-      <AwardBadge award={award} size={68} />
+      <AwardBadge award={award} size={BADGE_SIZE} />
       <Text variant="bodySmall" weight="semibold" align="center" style={styles.title}>
         {title}
       </Text>
@@ -52,6 +55,16 @@ export function AwardCard({ award }: { award: Award }): ReactElement {
   );
 }
 
+export function AwardCardSkeleton(): ReactElement {
+  return (
+    <Card style={[styles.card, styles.skeleton]}>
+      <Skeleton height={BADGE_SIZE} width={BADGE_SIZE} />
+      <Skeleton height={16} width="60%" />
+      <Skeleton height={24} width="85%" />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   // A basis above one third fits exactly two cards in a row.
   card: {
@@ -61,6 +74,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
+  skeleton: { gap: spacing.lg },
   title: { marginTop: spacing.xs },
   criterion: { flexGrow: 1 },
   status: {

@@ -20,7 +20,7 @@ interface SkeletonProps {
   width: DimensionValue;
 }
 
-function Skeleton({ height, width }: SkeletonProps): ReactElement {
+export function Skeleton({ height, width }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AwardCard } from '@/components/awards/AwardCard';
+import { AwardCard, AwardCardSkeleton } from '@/components/awards/AwardCard';
 import { Badge } from '@/components/common/Badge';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
-import { SkeletonList } from '@/components/common/Skeleton';
 import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
+import { AWARD_DESCRIPTIONS } from '@/content/awards';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useAppSelector } from '@/store/hooks';
 import { selectAwards } from '@/store/selectors/entities';
@@ -30,7 +30,13 @@ export function AwardsScreen(): ReactElement {
             onRetry={refresh}
           />
         ) : (
-          <SkeletonList />
+          <ScreenScrollView>
+            <View accessible role="progressbar" aria-label="Loading" style={styles.grid}>
+              {Object.keys(AWARD_DESCRIPTIONS).map((code) => (
+                <AwardCardSkeleton key={code} />
+              ))}
+            </View>
+          </ScreenScrollView>
         )}
       </Screen>
     );
