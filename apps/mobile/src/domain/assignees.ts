@@ -34,6 +34,11 @@ function trimPunctuation(text: string): string {
   return text.replace(/^[\s,"'“”([•-]+|[\s,"'“”)\]:]+$/g, '');
 }
 
+/** Removes a separator that was typed after the previous address had become an entry. */
+export function trimLeadingSeparators(text: string): string {
+  return text.replace(/^[\s,;]+/, '');
+}
+
 /** Returns each entry of a typed or pasted list, with a null `assignee` when it is not valid. */
 function parseEntries(text: string): { source: string; assignee: Assignee | null }[] {
   return normalizeText(text)

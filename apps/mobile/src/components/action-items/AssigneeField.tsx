@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/forms/TextField';
-import { commitAssigneeText, isAssigneeTextComplete, type Assignee } from '@/domain/assignees';
+import {
+  commitAssigneeText,
+  isAssigneeTextComplete,
+  trimLeadingSeparators,
+  type Assignee,
+} from '@/domain/assignees';
 import type { ActionItemForm } from '@/hooks/useActionItemForm';
 import { spacing } from '@/theme/layout';
 
@@ -38,7 +43,7 @@ export function AssigneeField({ control, hint }: AssigneeFieldProps): ReactEleme
 
   function changeText(text: string): void {
     if (isAssigneeTextComplete(list.text, text)) commitText(text);
-    else changeList(list.entries, text.trimStart());
+    else changeList(list.entries, trimLeadingSeparators(text));
   }
 
   function renameAssignee(renamed: Assignee): void {

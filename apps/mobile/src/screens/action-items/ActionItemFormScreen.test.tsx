@@ -66,6 +66,15 @@ it('puts an idea that exceeds the title limit whole into the description', () =>
   expect(screen.getByLabelText('Description')).toHaveDisplayValue(ideaText);
 });
 
+it('drops a comma that is typed after an address became a chip', async () => {
+  renderForm();
+  await enterText('Assignees', 'Jo Park <jo@example.com>');
+
+  await enterText('Assignees', ',');
+
+  expect(screen.getByLabelText('Assignees')).toHaveDisplayValue('');
+});
+
 it('suggests an earlier assignee with their name', async () => {
   const assignments = [buildAssignment({ email: 'sn@example.com', name: 'Sara Novak' })];
   renderForm(createTestStore({ actionItems: [buildActionItem({ assignments })] }));

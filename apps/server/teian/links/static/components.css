@@ -100,9 +100,18 @@
   background: color-mix(in srgb, var(--participant) 8%, var(--surface));
 }
 .participant-options {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
+}
+/* A long name widens its option instead of breaking inside a word. */
+.participant-options li {
+  flex: 1 1 9rem;
+  max-width: 100%;
+  overflow-wrap: break-word;
+}
+.participant-option > :last-child {
+  min-width: 0;
 }
 .participant-option {
   height: 100%;

@@ -58,7 +58,7 @@
 <ul class="participant-options">
   {% for participant in participants %}
   <li>
-    <a class="participant-option {{ participant.css_class }}" href="{{ page_path }}?participant={{ participant.id }}">{{ avatar(participant) }}{{ participant.name }}</a>
+    <a class="participant-option {{ participant.css_class }}" href="{{ page_path }}?participant={{ participant.id }}">{{ avatar(participant) }}<span>{{ participant.name }}</span></a>
   </li>
   {% endfor %}
 </ul>
