@@ -2,8 +2,6 @@ import type { ActionItemStatus } from '@/types/api';
 
 export const STATUSES = ['todo', 'in_progress', 'in_review', 'done'] as const;
 
-export type Status = ActionItemStatus;
-
 export const STATUS_LABELS: Record<ActionItemStatus, string> = {
   todo: 'To Do',
   in_progress: 'In Progress',
