@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from teian.api import create_api
+from teian.compression import GZIP_LEVEL
 from teian.database import create_database_engine, create_session_factory
 from teian.links.pages import mount_public_pages
 from teian.log_records import install_exception_redaction
@@ -36,8 +37,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    # The fastest level already shrinks a page of action items several times over.
-    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import Response
+from fastapi import Request, Response
 from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
@@ -89,8 +89,12 @@ def build_action_item_response(
     return build_json_response(item_json, status_code)
 
 
-def build_action_item_page_response(session: Session, user: User, query: PullQuery) -> Response:
-    return pulls.build_page_response(session, user, query, SELECT_ACTION_ITEM_PAGE, PAGE_SIZE)
+def build_action_item_page_response(
+    request: Request, session: Session, user: User, query: PullQuery
+) -> Response:
+    return pulls.build_page_response(
+        request, session, user, query, SELECT_ACTION_ITEM_PAGE, PAGE_SIZE
+    )
 
 
 def build_assigned_item_response(session: Session, email: str, action_item_id: UUID) -> Response:

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from teian.action_items import schemas, service, workflow
 from teian.action_items.responses import (
@@ -17,9 +17,9 @@ router = APIRouter(prefix="/action-items", tags=["action items"])
 
 @router.get("", response_model=schemas.ActionItemPage)
 def list_action_items(
-    query: PullParameters, session: DatabaseSession, user: CurrentUser
+    request: Request, query: PullParameters, session: DatabaseSession, user: CurrentUser
 ) -> Response:
-    return build_action_item_page_response(session, user, query)
+    return build_action_item_page_response(request, session, user, query)
 
 
 @router.post("", response_model=schemas.ActionItem, status_code=HTTPStatus.CREATED)

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import Response
+from fastapi import Request, Response
 from sqlalchemy import Select, Text, bindparam, case, func
 from sqlalchemy.orm import Session
 
@@ -79,10 +79,10 @@ def build_report_response(
 
 
 def build_report_page_response(
-    session: Session, settings: Settings, user: User, query: PullQuery
+    request: Request, session: Session, settings: Settings, user: User, query: PullQuery
 ) -> Response:
     return pulls.build_page_response(
-        session, user, query, SELECT_REPORT_PAGE, PAGE_SIZE, **build_url_prefixes(settings)
+        request, session, user, query, SELECT_REPORT_PAGE, PAGE_SIZE, **build_url_prefixes(settings)
     )
 
 

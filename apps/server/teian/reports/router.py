@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from teian.auth.dependencies import CurrentUser
 from teian.database import DatabaseSession
@@ -15,9 +15,13 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 @router.get("", response_model=schemas.ReportPage)
 def list_reports(
-    query: PullParameters, session: DatabaseSession, settings: AppSettings, user: CurrentUser
+    request: Request,
+    query: PullParameters,
+    session: DatabaseSession,
+    settings: AppSettings,
+    user: CurrentUser,
 ) -> Response:
-    return build_report_page_response(session, settings, user, query)
+    return build_report_page_response(request, session, settings, user, query)
 
 
 @router.post("", response_model=schemas.Report, status_code=HTTPStatus.CREATED)

@@ -1,29 +1,28 @@
 """Pages of the entities that changed since a revision, in (revision, id) order."""
 
 import json
-from collections.abc import Iterator
+import math
+from collections.abc import Iterable, Iterator
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from fastapi import Response
+from fastapi import Request, Response
 from sqlalchemy import BigInteger, Select, Uuid, bindparam, tuple_
 from sqlalchemy.orm import Session
 
 from teian.auth.models import User
+from teian.compression import gzip_concurrently
 from teian.errors import ApiError, ErrorCode
 from teian.sync.models import SyncedEntity
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import (
-    build_json_response,
-    fetch_json_rows,
-    join_json_array,
-    select_json,
-)
+from teian.sync.serialization import build_json_response, fetch_json_rows, select_json
 
 MAX_UUID = UUID(int=2**128 - 1)
 # A phone must download a page within the app's timeout, and one report can exceed 1 MB.
 MAX_PAGE_BYTES = 1_500_000
+BATCHES_PER_PAGE = 10
+GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
 
 
 def select_page(fields: Select[Any], model: type[SyncedEntity]) -> Select[str]:
@@ -55,24 +54,29 @@ def parse_page_start(query: PullQuery) -> tuple[int, UUID]:
     return int(revision), UUID(entity_id)
 
 
-def take_page(rows: Iterator[bytes], page_size: int) -> list[bytes]:
-    """Consume `page_size` rows, or fewer once they have reached MAX_PAGE_BYTES."""
-    entities = []
-    byte_count = 0
-    for entity in rows:
-        entities.append(entity)
-        byte_count += len(entity)
-        if len(entities) == page_size or byte_count >= MAX_PAGE_BYTES:
-            break
-    return entities
-
-
 def build_page_token(last_entity_json: bytes) -> str:
     entity = json.loads(last_entity_json)
     return f"{entity['revision']}-{UUID(entity['id']).hex}"
 
 
+def generate_page_json(user: User, rows: Iterable[bytes], page_size: int) -> Iterator[bytes]:
+    """End the page after `page_size` rows, or once its rows have reached MAX_PAGE_BYTES."""
+    yield b'{"revision":%d,"items":[' % user.latest_revision
+    next_page_token = None
+    byte_count = 0
+    previous_row = b""
+    for row_count, row in enumerate(rows):
+        if row_count == page_size or byte_count >= MAX_PAGE_BYTES:
+            next_page_token = build_page_token(previous_row)
+            break
+        yield b"," + row if row_count else row
+        byte_count += len(row)
+        previous_row = row
+    yield b'],"nextPageToken":%s}' % json.dumps(next_page_token).encode()
+
+
 def build_page_response(
+    request: Request,
     session: Session,
     user: User,
     query: PullQuery,
@@ -94,10 +98,14 @@ def build_page_response(
         "page_size": page_size + 1,
         **field_parameters,
     }
-    rows = fetch_json_rows(session, statement, parameters)
-    entities = take_page(rows, page_size)
-    next_page_token = build_page_token(entities[-1]) if next(rows, None) else None
-    return build_json_response(
-        b'{"revision":%d,"nextPageToken":%s,"items":%s}'
-        % (user.latest_revision, json.dumps(next_page_token).encode(), join_json_array(entities))
-    )
+    if query.since_revision or "gzip" not in request.headers.get("Accept-Encoding", ""):
+        rows = fetch_json_rows(session, statement, parameters)
+        return build_json_response(b"".join(generate_page_json(user, rows, page_size)))
+
+    # A first load compresses each batch while PostgreSQL builds the next one. The cursor's round
+    # trips would only slow down a refresh.
+    batch_size = math.ceil(page_size / BATCHES_PER_PAGE)
+    rows = fetch_json_rows(session, statement, parameters, batch_size)
+    response = build_json_response(gzip_concurrently(generate_page_json(user, rows, page_size)))
+    response.headers.update(GZIP_HEADERS)
+    return response

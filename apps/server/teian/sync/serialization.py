@@ -45,13 +45,18 @@ def build_json_response(content: str | bytes, status_code: int = HTTPStatus.OK) 
 
 
 def fetch_json_rows(
-    session: Session, statement: Select[str], parameters: Mapping[str, object]
+    session: Session,
+    statement: Select[str],
+    parameters: Mapping[str, object],
+    batch_size: int | None = None,
 ) -> Iterator[bytes]:
     """Encode row by row: one emoji makes a str take 4 bytes per character.
 
-    The session's own `scalars` would hold every row as a str at once.
+    The session's own `scalars` would hold every row as a str at once. With `batch_size`, a
+    server-side cursor builds only the rows that are consumed.
     """
-    with session.connection().scalars(statement, parameters) as rows:
+    options = {"yield_per": batch_size} if batch_size else {}
+    with session.connection().scalars(statement, parameters, execution_options=options) as rows:
         yield from map(str.encode, rows)
 
 

@@ -2,6 +2,7 @@ import pytest
 
 from teian.action_items import responses as action_item_responses
 from teian.sync import pulls
+from tests.bulk_factories import insert_action_items
 from tests.factories import (
     add_idea,
     add_participant,
@@ -109,6 +110,19 @@ def test_page_ends_with_the_entity_that_reaches_the_byte_limit(client, monkeypat
 
     assert len(first_page["items"]) == 2
     assert [item["id"] for item in pull_all_pages(client, "/action-items", first_page)] == item_ids
+
+
+def test_first_load_has_the_same_content_with_and_without_gzip(client, session):
+    insert_action_items(session, client.user, 120)
+
+    gzipped, plain = (
+        client.get("/action-items", headers={"Accept-Encoding": encoding})
+        for encoding in ("gzip", "identity")
+    )
+
+    assert gzipped.headers["Content-Encoding"] == "gzip"
+    assert "Content-Encoding" not in plain.headers
+    assert gzipped.content == plain.content
 
 
 @pytest.mark.parametrize("since_revision", [1, 2**70])
