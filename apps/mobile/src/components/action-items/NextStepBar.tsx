@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MoveDialogs } from '@/components/board/MoveDialogs';
@@ -28,14 +28,19 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
     `${item.status}:${item.acknowledged}`,
     DOUBLE_TAP_INTERVAL_MS,
   );
+  // The item changes only once the step is stored, which can take longer than a double tap.
+  const isSavingRef = useRef(false);
   const isCompactWidth = useIsCompactWidth();
   const hasIcons = item.status !== 'in_review' || !isCompactWidth;
   const nextStepIcon = isUnacknowledged || nextStatus === 'done' ? 'checkmark' : 'arrow-forward';
 
-  function takeNextStep(): void {
-    void (isUnacknowledged
+  async function takeNextStep(): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    await (isUnacknowledged
       ? enqueueMutation({ type: 'actionItem/acknowledge', actionItemId: item.id })
       : moveActionItem(item.id, nextStatus));
+    isSavingRef.current = false;
   }
 
   return (
@@ -54,7 +59,7 @@ export function NextStepBar({ item, nextStatus }: NextStepBarProps): ReactElemen
         icon={hasIcons ? nextStepIcon : undefined}
         label={isUnacknowledged ? 'Mark acknowledged' : `Move to ${STATUS_LABELS[nextStatus]}`}
         isDisabled={isThrottled}
-        onPress={takeNextStep}
+        onPress={() => void takeNextStep()}
         style={styles.button}
       />
       <MoveDialogs {...dialogProps} />

@@ -1,6 +1,7 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { selectActionItemById } from '@/store/selectors/entities';
+import { selectPendingCount } from '@/store/selectors/sync';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildActionItem, buildAssignment } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderWithProviders';
@@ -14,7 +15,7 @@ function renderDetail(overrides: Partial<ActionItem> = {}) {
   const store = createTestStore({ actionItems: [item] });
   const params = { actionItemId: item.id };
   renderScreen('ActionItemDetail', ActionItemDetailScreen, { store, params });
-  return { getItem: () => selectActionItemById(store.getState(), item.id) };
+  return { store, getItem: () => selectActionItemById(store.getState(), item.id) };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -35,6 +36,17 @@ it('disables the next step briefly, so that a double tap takes one step', async 
   await pressButton('Move to In Progress');
 
   expect(await screen.findByRole('button', { name: 'Move to In Review' })).toBeDisabled();
+});
+
+it('enqueues one move when a second tap arrives before the first is stored', async () => {
+  jest.useFakeTimers();
+  const { store } = renderDetail({ acknowledged: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Move to In Progress' }));
+  await pressButton('Move to In Progress');
+
+  await screen.findByRole('button', { name: 'Move to In Review' });
+  expect(selectPendingCount(store.getState())).toBe(1);
 });
 
 it('disables the next step briefly after a send back, whose button covered it', async () => {
