@@ -3,7 +3,7 @@ import { createReport, getReport } from '../dev/api/reports';
 import { blockApi, downloadPdf, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 import { addIdea, getIdeaCard, getReportCard } from './support/reports';
-import { dragTo, swipe } from './support/touch';
+import { dragTo, swipeElement } from './support/touch';
 
 const RED = 'rgb(220, 38, 38)';
 const BLUE = 'rgb(37, 99, 235)';
@@ -135,9 +135,9 @@ test('a swiped report is deleted after confirmation, and can be restored', async
   const card = getReportCard(page, report.title);
   await signIn(page, account);
 
-  await swipe(page, card, -150);
+  await swipeElement(page, card, -150);
   await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel' }).click();
-  await swipe(page, card, -150);
+  await swipeElement(page, card, -150);
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await expect(card).toBeHidden();
   await expect.poll(async () => (await getActionItem(api, item.id)).reportId).toBeNull();

@@ -3,7 +3,7 @@ import { CHANGEOVER_REPORT, PICKING_REPORT } from '../../dev/seed/reports';
 import { FACILITATOR_LOGIN } from '../../dev/testLogins';
 import { downloadPdf, signIn } from '../support/app';
 import { getIdeaCard, getReportCard } from '../support/reports';
-import { startDrag, swipe } from '../support/touch';
+import { startDrag, swipeElement } from '../support/touch';
 import { test } from './support/fixtures';
 import { createLocators } from './support/locators';
 
@@ -85,7 +85,7 @@ test('a new report, deletion and restoration', async ({ page, account, api, insp
   await getButton('Back').click();
 
   await page.reload();
-  await swipe(page, getReportCard(page, title), -150);
+  await swipeElement(page, getReportCard(page, title), -150);
   await inspectScreen('reports-delete-dialog', getDialog());
   await getButton('Delete').click();
   await getButton('Recently deleted').click();

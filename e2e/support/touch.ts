@@ -70,7 +70,7 @@ export async function dragTo(page: Page, source: Target, target: Target) {
   await drag.release();
 }
 
-export async function swipe(page: Page, source: Target, deltaX: number) {
+export async function swipeElement(page: Page, source: Target, deltaX: number) {
   const touch = await startTouch(page, source);
   await touch.moveTo({ x: touch.startPoint.x + deltaX, y: touch.startPoint.y });
   await touch.release();

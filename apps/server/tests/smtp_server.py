@@ -47,12 +47,12 @@ class SmtpSession(socketserver.BaseRequestHandler):
             self.reader = self.request.makefile("rb")
             if self.server.is_implicit_tls:
                 self.start_tls()
-            self.reply("220 ready")
+            self.send_reply("220 ready")
             while line := self.reader.readline().decode().strip():
                 self.run_command(line)
         self.request.close()
 
-    def reply(self, *lines):
+    def send_reply(self, *lines):
         self.request.sendall("".join(f"{line}\r\n" for line in lines).encode())
 
     def start_tls(self):
@@ -63,9 +63,9 @@ class SmtpSession(socketserver.BaseRequestHandler):
         match line.split()[0].upper():
             case "EHLO":
                 starttls = ["250-STARTTLS"] if self.server.tls_context else []
-                self.reply("250-localhost", *starttls, "250-SMTPUTF8", "250 AUTH PLAIN")
+                self.send_reply("250-localhost", *starttls, "250-SMTPUTF8", "250 AUTH PLAIN")
             case "STARTTLS":
-                self.reply("220 ready")
+                self.send_reply("220 ready")
                 self.start_tls()
             case "AUTH":
                 self.authenticate(line.split()[2])
@@ -74,36 +74,36 @@ class SmtpSession(socketserver.BaseRequestHandler):
             case "DATA":
                 self.receive_message()
             case "QUIT":
-                self.reply(self.server.quit_reply)
+                self.send_reply(self.server.quit_reply)
             case _:
-                self.reply("250 ok")
+                self.send_reply("250 ok")
 
     def authenticate(self, encoded_credentials):
         _, username, password = b64decode(encoded_credentials).decode().split("\0")
         is_valid = (username, password) == self.server.credentials
         self.username = username if is_valid else None
-        self.reply("235 ok" if is_valid else "535 invalid credentials")
+        self.send_reply("235 ok" if is_valid else "535 invalid credentials")
 
     def add_recipient(self, address):
         if self.server.is_rejecting:
-            self.reply("451 try again later")
+            self.send_reply("451 try again later")
             self.server.recipient_rejected.set()
         else:
             self.recipients.append(address)
-            self.reply("250 ok")
+            self.send_reply("250 ok")
 
     def receive_message(self):
-        self.reply("354 continue")
+        self.send_reply("354 continue")
         lines = []
         for line in self.reader:
             if line == b".\r\n":
                 break
             lines.append(line.removeprefix(b"."))
         is_encrypted = isinstance(self.request, ssl.SSLSocket)
-        self.server.record(
+        self.server.record_email(
             ReceivedEmail(self.recipients, b"".join(lines), is_encrypted, self.username)
         )
-        self.reply("250 accepted")
+        self.send_reply("250 accepted")
 
 
 class SmtpServer(socketserver.ThreadingTCPServer):
@@ -130,7 +130,7 @@ class SmtpServer(socketserver.ThreadingTCPServer):
             self.hanging_connection_count -= is_hanging
             return is_hanging
 
-    def record(self, received_email):
+    def record_email(self, received_email):
         with self.condition:
             self.emails.append(received_email)
             self.condition.notify_all()

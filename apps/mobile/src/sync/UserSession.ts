@@ -22,7 +22,7 @@ interface Dependencies {
   getState: () => RootState;
 }
 
-/** Keeps one user's part of the store and of the device storage in step. */
+/** Keeps one user's part of the store consistent with the device storage. */
 export class UserSession {
   readonly client: HttpClient;
   readonly storage: UserStorage;

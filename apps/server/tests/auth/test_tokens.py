@@ -14,7 +14,7 @@ from tests.auth.accounts import create_token_client, post_sign_in, post_sign_up
 from tests.factories import read_error
 
 
-def travel_days(day_count):
+def advance_clock_days(day_count):
     return time_machine.travel(get_current_time() + timedelta(days=day_count))
 
 
@@ -48,15 +48,15 @@ def test_sign_out_revokes_only_its_own_token(app, account_client):
 
 
 def test_token_expires_after_30_idle_days(account_client):
-    with travel_days(30):
+    with advance_clock_days(30):
         assert read_error(account_client.get("/account")) == (401, "invalid_token")
 
 
 def test_request_restarts_the_idle_timeout(account_client):
-    with travel_days(29):
+    with advance_clock_days(29):
         account_client.get("/account")
 
-    with travel_days(58):
+    with advance_clock_days(58):
         assert account_client.get("/account").status_code == 200
 
 
@@ -78,7 +78,7 @@ def test_cleanup_deletes_only_expired_sessions_and_counters(
 ):
     post_sign_in(account_client, password="incorrect")
 
-    with travel_days(31):
+    with advance_clock_days(31):
         post_sign_up(account_client, email="dev@example.com")
         delete_expired_auth_rows(session_factory)
 
@@ -89,7 +89,7 @@ def test_cleanup_deletes_only_expired_sessions_and_counters(
 def test_cleanup_does_not_wait_for_a_counter_in_use(account_client, session, session_factory):
     session.execute(select(RateLimitCounter).with_for_update())
 
-    with travel_days(1), session_factory.begin() as cleanup_session:
+    with advance_clock_days(1), session_factory.begin() as cleanup_session:
         cleanup_session.execute(text("SET LOCAL lock_timeout = '1s'"))
         delete_expired_counters(cleanup_session)
 

@@ -41,7 +41,6 @@ export function CommentComposer({ actionItemId }: { actionItemId: string }): Rea
         variant="secondary"
         icon="chatbubble-outline"
         label="Add comment"
-
         onPress={addComment}
       />
     </View>

@@ -28,8 +28,10 @@ export function getCardBadges(item: ActionItem, isUnsynced: boolean): CardBadge[
   const badges = getCardStates(item).map((state) => {
     const badge = STATE_BADGES[state];
     if (state !== 'receiptConfirmed') return badge;
-    const confirmers = item.assignments.filter((assignment) => assignment.receiptConfirmedAt);
-    return { ...badge, label: `${badge.label} from ${formatAssigneeNames(confirmers)}` };
+    const confirmedAssignments = item.assignments.filter(
+      (assignment) => assignment.receiptConfirmedAt,
+    );
+    return { ...badge, label: `${badge.label} from ${formatAssigneeNames(confirmedAssignments)}` };
   });
   return isUnsynced ? [...badges, UNSYNCED_BADGE] : badges;
 }

@@ -15,7 +15,7 @@ interface DragGapProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** Outlines the landing position, behind the rows of its list. */
+/** Outlines the drop position, behind the rows of its list. */
 export function DragGap({ listId, row, scrollOffset }: DragGapProps): ReactElement {
   const { colors } = useTheme();
   const { gap } = useDragContext().values;

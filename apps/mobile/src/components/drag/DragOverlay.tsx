@@ -9,7 +9,7 @@ import { isSourceGap } from './geometry';
 import { playDropHaptic, playRefusalHaptic } from './haptics';
 import type { ActiveDrag, Destination, DragValues, Drop } from './types';
 import { useDragTracking } from './useDragTracking';
-import { useLanding } from './useLanding';
+import { useDropAnimation } from './useDropAnimation';
 
 const LIFT_DURATION_MS = 140;
 const LIFT_SCALE = 0.04;
@@ -38,11 +38,11 @@ function buildDrop(
   };
 }
 
-/** Draws the lifted row above every list, and blocks other touches until it has landed. */
+/** Draws the lifted row above every list, and blocks other touches until the drop ends. */
 export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps): ReactElement {
   const { colors } = useTheme();
   const isReducedMotion = useReducedMotion();
-  const { motion, landAtDestination, returnToSource } = useLanding(drag, values);
+  const { motion, animateToDestination, returnToSource } = useDropAnimation(drag, values);
   const { element, width, height, radius } = drag.row;
 
   const handleRelease = useCallback(
@@ -50,7 +50,7 @@ export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps
       const drop = destination && buildDrop(drag, destination);
       if (drop && destination.isAllowed) {
         playDropHaptic();
-        const [, isAccepted] = await Promise.all([landAtDestination(destination), onDrop(drop)]);
+        const [, isAccepted] = await Promise.all([animateToDestination(destination), onDrop(drop)]);
         if (isAccepted) {
           onFinish([drag.layout.source.listId, drop.toListId]);
           return;
@@ -62,7 +62,7 @@ export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps
       await returnToSource();
       onFinish([]);
     },
-    [drag, landAtDestination, onDrop, onFinish, returnToSource],
+    [drag, animateToDestination, onDrop, onFinish, returnToSource],
   );
 
   useDragTracking({ layout: drag.layout, values, position: motion, onRelease: handleRelease });

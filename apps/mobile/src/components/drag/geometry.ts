@@ -25,7 +25,7 @@ export interface SourceRow {
   height: number;
 }
 
-/** The landing position: before the row at `index`, counted with the source row still present. */
+/** The drop position: before the row at `index`, counted with the source row still present. */
 export interface Gap {
   listId: string;
   index: number;

@@ -7,11 +7,11 @@ import type { Gap, Point, Rect, RowWindow, SourceRow } from './geometry';
 export interface Drop {
   itemId: string;
   toListId: string;
-  /** The row that the item lands in front of, or null for the end of the list. */
+  /** The row that follows the dropped item, or null for the end of the list. */
   beforeId: string | null;
 }
 
-/** Only `idle` accepts a new lift. A drag returns to it once the lifted row has landed. */
+/** Only `idle` accepts a new lift. A drag returns to it once the drop animation has ended. */
 export type TouchPhase = 'idle' | 'held' | 'released' | 'cancelled';
 
 /** The values that change during a drag. Points are relative to the DragProvider's view. */

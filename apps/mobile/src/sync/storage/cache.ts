@@ -57,7 +57,7 @@ async function writeChangedEntities(
   await storage.removeValues(collection, [...previousById.keys()]);
 }
 
-/** Writes what differs between the two caches. The cursors go last, after what they vouch for. */
+/** Writes what differs between the two caches. The cursors follow the entities that they cover. */
 export async function writeCache(
   storage: UserStorage,
   previous: Cache,

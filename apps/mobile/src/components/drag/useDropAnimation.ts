@@ -11,8 +11,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { type Gap, getRevealingPageOffset, getSourceGap, type Point } from './geometry';
 import type { ActiveDrag, Destination, DragValues } from './types';
 
-const LANDING_SPRING = { duration: 220, dampingRatio: 0.85 };
-const LANDING_TIMING = { duration: 180 };
+const DROP_SPRING = { duration: 220, dampingRatio: 0.85 };
+const DROP_TIMING = { duration: 180 };
 
 interface OverlayMotion {
   x: SharedValue<number>;
@@ -23,9 +23,9 @@ interface OverlayMotion {
   collapse: SharedValue<number>;
 }
 
-interface Landing {
+interface DropAnimation {
   motion: OverlayMotion;
-  landAtDestination: (destination: Destination) => Promise<void>;
+  animateToDestination: (destination: Destination) => Promise<void>;
   returnToSource: () => Promise<void>;
 }
 
@@ -33,7 +33,7 @@ function springTo(value: SharedValue<number>, toValue: number): Promise<void> {
   return new Promise((resolve) => {
     const resolveSpring = (): void => resolve();
     value.set(
-      withSpring(toValue, LANDING_SPRING, () => {
+      withSpring(toValue, DROP_SPRING, () => {
         'worklet';
         scheduleOnRN(resolveSpring);
       }),
@@ -42,7 +42,7 @@ function springTo(value: SharedValue<number>, toValue: number): Promise<void> {
 }
 
 /** Animates the released row. Each promise resolves when its animation ends. */
-export function useLanding({ layout, row }: ActiveDrag, values: DragValues): Landing {
+export function useDropAnimation({ layout, row }: ActiveDrag, values: DragValues): DropAnimation {
   const isReducedMotion = useReducedMotion();
   const x = useSharedValue(layout.origin.x);
   const y = useSharedValue(layout.origin.y);
@@ -54,12 +54,12 @@ export function useLanding({ layout, row }: ActiveDrag, values: DragValues): Lan
     const animated = !isReducedMotion;
 
     async function animateTo(point: Point, toCollapse: number): Promise<void> {
-      collapse.set(withTiming(toCollapse, LANDING_TIMING));
-      elevation.set(withTiming(0, LANDING_TIMING));
+      collapse.set(withTiming(toCollapse, DROP_TIMING));
+      elevation.set(withTiming(0, DROP_TIMING));
       await Promise.all([springTo(x, point.x), springTo(y, point.y)]);
     }
 
-    async function landInGap(gap: Gap, toScrollOffset?: number): Promise<void> {
+    async function animateToGap(gap: Gap, toScrollOffset?: number): Promise<void> {
       const list = lists.find(({ listId }) => listId === gap.listId);
       if (!list) {
         return;
@@ -80,7 +80,7 @@ export function useLanding({ layout, row }: ActiveDrag, values: DragValues): Lan
       );
     }
 
-    async function landOnTarget(targetId: string): Promise<void> {
+    async function animateToTarget(targetId: string): Promise<void> {
       const rect = targets.find(({ listId }) => listId === targetId)?.rect;
       if (!rect) {
         return;
@@ -95,11 +95,12 @@ export function useLanding({ layout, row }: ActiveDrag, values: DragValues): Lan
 
     return {
       motion: { x, y, elevation, collapse },
-      landAtDestination: ({ listId, gap }) => (gap ? landInGap(gap) : landOnTarget(listId)),
+      animateToDestination: ({ listId, gap }) =>
+        gap ? animateToGap(gap) : animateToTarget(listId),
       returnToSource: () => {
         values.hoveredTargetId.set(null);
         const sourceList = lists.find(({ listId }) => listId === source.listId);
-        return landInGap(getSourceGap(source), sourceList?.liftScrollOffset);
+        return animateToGap(getSourceGap(source), sourceList?.liftScrollOffset);
       },
     };
   }, [collapse, elevation, isReducedMotion, layout, row, values, x, y]);
