@@ -4,7 +4,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from teian.action_items import schemas
 from teian.action_items.assignees import finish_assigned_work
@@ -31,8 +31,8 @@ VerifiedUser = Annotated[User, Depends(get_verified_user)]
 
 
 @router.get("/assigned", response_model=list[schemas.AssignedItem])
-def list_assigned_items(session: DatabaseSession, user: VerifiedUser) -> Response:
-    return build_assigned_items_response(session, user.email)
+def list_assigned_items(request: Request, session: DatabaseSession, user: VerifiedUser) -> Response:
+    return build_assigned_items_response(request, session, user.email)
 
 
 @router.post("/{action_item_id}/work-finished", response_model=schemas.AssignedItem)

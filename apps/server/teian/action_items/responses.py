@@ -19,8 +19,9 @@ from teian.sync import pulls
 from teian.sync.schemas import PullQuery
 from teian.sync.serialization import (
     build_json_response,
+    build_large_json_response,
     fetch_json_rows,
-    join_json_array,
+    generate_json_array,
     nest_rows,
     select_fields,
     select_json,
@@ -28,6 +29,7 @@ from teian.sync.serialization import (
 
 PAGE_SIZE = 500
 MAX_ASSIGNED_ITEMS = 500
+ASSIGNED_ITEM_BATCH_SIZE = 50
 
 ASSIGNMENTS = (
     select_fields(schemas.Assignment, Assignment)
@@ -102,6 +104,8 @@ def build_assigned_item_response(session: Session, email: str, action_item_id: U
     return build_json_response(session.scalars(SELECT_ASSIGNED_ITEM, parameters).one())
 
 
-def build_assigned_items_response(session: Session, email: str) -> Response:
-    items = fetch_json_rows(session, SELECT_ASSIGNED_ITEMS, {"email": email})
-    return build_json_response(join_json_array(items))
+def build_assigned_items_response(request: Request, session: Session, email: str) -> Response:
+    items = fetch_json_rows(
+        session, SELECT_ASSIGNED_ITEMS, {"email": email}, ASSIGNED_ITEM_BATCH_SIZE
+    )
+    return build_large_json_response(request, generate_json_array(items))

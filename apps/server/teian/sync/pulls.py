@@ -12,17 +12,20 @@ from sqlalchemy import BigInteger, Select, Uuid, bindparam, tuple_
 from sqlalchemy.orm import Session
 
 from teian.auth.models import User
-from teian.compression import gzip_concurrently
 from teian.errors import ApiError, ErrorCode
 from teian.sync.models import SyncedEntity
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import build_json_response, fetch_json_rows, select_json
+from teian.sync.serialization import (
+    build_json_response,
+    build_large_json_response,
+    fetch_json_rows,
+    select_json,
+)
 
 MAX_UUID = UUID(int=2**128 - 1)
 # A phone must download a page within the app's timeout, and one report can exceed 1 MB.
 MAX_PAGE_BYTES = 1_500_000
 BATCHES_PER_PAGE = 10
-GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
 
 
 def select_page(fields: Select[Any], model: type[SyncedEntity]) -> Select[str]:
@@ -98,7 +101,7 @@ def build_page_response(
         "page_size": page_size + 1,
         **field_parameters,
     }
-    if query.since_revision or "gzip" not in request.headers.get("Accept-Encoding", ""):
+    if query.since_revision:
         rows = fetch_json_rows(session, statement, parameters)
         return build_json_response(b"".join(generate_page_json(user, rows, page_size)))
 
@@ -106,6 +109,4 @@ def build_page_response(
     # trips would only slow down a refresh.
     batch_size = math.ceil(page_size / BATCHES_PER_PAGE)
     rows = fetch_json_rows(session, statement, parameters, batch_size)
-    response = build_json_response(gzip_concurrently(generate_page_json(user, rows, page_size)))
-    response.headers.update(GZIP_HEADERS)
-    return response
+    return build_large_json_response(request, generate_page_json(user, rows, page_size))

@@ -7,12 +7,15 @@ from collections.abc import Iterable, Iterator, Mapping
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import Response
+from fastapi import Request, Response
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, cast, func, select
 from sqlalchemy.orm import Session
 
+from teian.compression import gzip_concurrently
 from teian.database import Base
 from teian.schemas import ApiSchema
+
+GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
 
 
 def select_fields(
@@ -60,5 +63,17 @@ def fetch_json_rows(
         yield from map(str.encode, rows)
 
 
-def join_json_array(json_rows: Iterable[bytes]) -> bytes:
-    return b"[%s]" % b",".join(json_rows)
+def generate_json_array(json_rows: Iterable[bytes]) -> Iterator[bytes]:
+    yield b"["
+    for index, row in enumerate(json_rows):
+        yield b"," + row if index else row
+    yield b"]"
+
+
+def build_large_json_response(request: Request, json_chunks: Iterable[bytes]) -> Response:
+    """Compress `json_chunks` as they are produced, so the whole text is never in memory."""
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return build_json_response(b"".join(json_chunks))
+    response = build_json_response(gzip_concurrently(json_chunks))
+    response.headers.update(GZIP_HEADERS)
+    return response
