@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from contextlib import closing, suppress
 from email.utils import parseaddr
+from functools import cache
 
 from teian.emails.headers import encode_address
 from teian.emails.messages import OutgoingEmail, serialize_email
@@ -13,11 +14,17 @@ from teian.settings import Settings
 SEND_ERRORS = (OSError, ValueError)
 
 
+@cache
+def get_tls_context() -> ssl.SSLContext:
+    """Loading the certificate authorities takes several times as long as sending a message."""
+    return ssl.create_default_context()
+
+
 def open_connection(settings: Settings) -> smtplib.SMTP:
     host, port, timeout = settings.smtp_host, settings.smtp_port, settings.smtp_timeout_seconds
     if settings.smtp_security == "tls":
         # smtplib verifies no certificate unless it is given a context.
-        return smtplib.SMTP_SSL(host, port, timeout=timeout, context=ssl.create_default_context())
+        return smtplib.SMTP_SSL(host, port, timeout=timeout, context=get_tls_context())
     return smtplib.SMTP(host, port, timeout=timeout)
 
 
@@ -26,7 +33,7 @@ def send_email(settings: Settings, email: OutgoingEmail) -> None:
     content = serialize_email(email, settings.email_from)
     with closing(open_connection(settings)) as connection:
         if settings.smtp_security == "starttls":
-            connection.starttls(context=ssl.create_default_context())
+            connection.starttls(context=get_tls_context())
         if settings.smtp_username:
             connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
         connection.sendmail(

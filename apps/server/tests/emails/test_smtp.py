@@ -5,7 +5,7 @@ import pytest
 from pydantic import SecretStr
 
 from teian.emails.codes import compose_code_email, send_code_email
-from teian.emails.smtp import send_email
+from teian.emails.smtp import get_tls_context, send_email
 from tests.emails.certificates import create_tls_context
 
 EMAIL = compose_code_email("sara@example.com", "12345678", "reset")
@@ -16,6 +16,7 @@ def certificate_path(tmp_path, monkeypatch):
     """The only certificate authority that the client trusts."""
     path = tmp_path / "trusted.pem"
     monkeypatch.setenv("SSL_CERT_FILE", str(path))
+    get_tls_context.cache_clear()
     return path
 
 
