@@ -25,8 +25,9 @@ def remove_trailing_slash(url: str) -> str:
 
 
 def check_sender(sender: str) -> str:
-    if "@" not in parseaddr(sender)[1]:
-        raise ValueError("must contain an address, as in: Teian <teian@example.com>")
+    address = parseaddr(sender)[1]
+    if "@" not in address or not address.isascii():
+        raise ValueError("must contain an ASCII address, as in: Teian <teian@example.com>")
     return sender
 
 

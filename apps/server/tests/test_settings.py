@@ -59,8 +59,9 @@ def test_validation_error_does_not_print_the_value(monkeypatch):
     assert "hunter2" not in str(error.value)
 
 
-def test_email_from_without_an_address_is_refused(monkeypatch):
-    monkeypatch.setenv("EMAIL_FROM", "Teian")
+@pytest.mark.parametrize("sender", ["Teian", "Teian <teian@prüfung.example.com>"])
+def test_email_from_without_an_ascii_address_is_refused(monkeypatch, sender):
+    monkeypatch.setenv("EMAIL_FROM", sender)
 
     with pytest.raises(ValidationError, match="email_from"):
         Settings()

@@ -1,9 +1,7 @@
-"""Mail headers whose values come from users."""
+"""The encoding of header values that come from users."""
 
 import re
-from dataclasses import dataclass
 from email.header import Header
-from email.policy import Policy
 from functools import lru_cache
 
 from email_validator import validate_email
@@ -11,32 +9,11 @@ from email_validator import validate_email
 WHITESPACE_OR_CONTROL = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
 
 
-@dataclass(frozen=True)
-class EncodedHeader:
-    """A header that `EmailMessage` writes verbatim.
-
-    `EmailMessage` decodes RFC 2047 encoded words in a `str` value, so a title or an address that
-    contains `=?utf-8?q?=0A?=` would start a new header. It does not parse a value that has `name`
-    and `fold`.
-    """
-
-    name: str
-    value: str
-
-    def fold(self, *, policy: Policy) -> str:
-        return f"{self.name}: {policy.linesep.join(self.value.splitlines())}{policy.linesep}"
-
-
-def build_subject_header(subject: str) -> EncodedHeader:
+def encode_subject(subject: str) -> str:
     single_line = WHITESPACE_OR_CONTROL.sub(" ", subject).strip()
-    # Encoding a literal "=?" keeps the recipient's client from decoding it too.
+    # Encoding a literal "=?" keeps the recipient's client from decoding it.
     is_plain = single_line.isascii() and "=?" not in single_line
-    header = Header(single_line, "us-ascii" if is_plain else "utf-8", header_name="Subject")
-    return EncodedHeader("Subject", header.encode())
-
-
-def build_address_header(name: str, address: str) -> EncodedHeader:
-    return EncodedHeader(name, encode_address(address))
+    return Header(single_line, "us-ascii" if is_plain else "utf-8", header_name="Subject").encode()
 
 
 # Each message encodes three addresses, and validation is slow.

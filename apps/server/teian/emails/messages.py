@@ -1,17 +1,23 @@
 """Rendering of emails and their serialization as MIME messages."""
 
 from dataclasses import dataclass, field
-from email.message import EmailMessage
-from email.policy import SMTP
-from email.utils import formatdate, parseaddr
+from email.charset import QP, Charset
+from email.mime.multipart import MIMEMultipart
+from email.mime.nonmultipart import MIMENonMultipart
+from email.policy import SMTPUTF8
+from email.utils import formataddr, formatdate, parseaddr
 from uuid import UUID, uuid4
 
-from teian.emails.headers import build_address_header, build_subject_header
+from teian.emails.headers import encode_address, encode_subject
 from teian.templating import create_template_environment
 
 TEMPLATES = create_template_environment("teian.emails")
 # 7-bit bodies pass through every server; only a non-ASCII mailbox name then needs SMTPUTF8.
-MESSAGE_POLICY = SMTP.clone(cte_type="7bit")
+BODY_CHARSET = Charset("utf-8")
+BODY_CHARSET.body_encoding = QP
+# Quoted-printable text never contains "=_", so no body can end its own part (RFC 2045).
+PART_BOUNDARY = "=_teian"
+VERBATIM_HEADER_POLICY = SMTPUTF8.clone(refold_source="none")
 
 
 @dataclass(frozen=True)
@@ -24,24 +30,30 @@ class OutgoingEmail:
     message_id: UUID = field(default_factory=uuid4)
 
 
-def render_body(email: OutgoingEmail, extension: str) -> str:
+def build_body_part(email: OutgoingEmail, extension: str, subtype: str) -> MIMENonMultipart:
     template = TEMPLATES.get_template(f"{email.template_name}.{extension}")
-    return template.render(subject=email.subject, **email.context)
+    part = MIMENonMultipart("text", subtype, charset="utf-8")
+    part.set_payload(template.render(subject=email.subject, **email.context), BODY_CHARSET)
+    return part
 
 
 def serialize_email(email: OutgoingEmail, sender: str) -> bytes:
-    """Build a multipart text and HTML message whose `From` header is `sender`."""
-    sender_domain = parseaddr(sender)[1].rpartition("@")[2]
-    message = EmailMessage(MESSAGE_POLICY)
-    message["From"] = sender
-    message["To"] = build_address_header("To", email.recipient)
+    """Build a multipart text and HTML message whose `From` header is `sender`.
+
+    `EmailMessage` would parse each header. That is slow, and it decodes RFC 2047 encoded words, so
+    a title or an address that contains `=?utf-8?q?=0A?=` would start a new header.
+    """
+    sender_name, sender_address = parseaddr(sender)
+    message = MIMEMultipart("alternative", PART_BOUNDARY)
+    message["From"] = formataddr((sender_name, sender_address))
+    message["To"] = encode_address(email.recipient)
     if email.reply_to:
-        message["Reply-To"] = build_address_header("Reply-To", email.reply_to)
-    message["Subject"] = build_subject_header(email.subject)
+        message["Reply-To"] = encode_address(email.reply_to)
+    message["Subject"] = encode_subject(email.subject)
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = f"<{email.message_id.hex}@{sender_domain}>"
+    message["Message-ID"] = f"<{email.message_id.hex}@{sender_address.rpartition('@')[2]}>"
     # RFC 3834: tells out-of-office responders not to answer.
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(render_body(email, "txt"))
-    message.add_alternative(render_body(email, "html"), subtype="html")
-    return message.as_string().encode()
+    message.attach(build_body_part(email, "txt", "plain"))
+    message.attach(build_body_part(email, "html", "html"))
+    return message.as_string(policy=VERBATIM_HEADER_POLICY).encode()
