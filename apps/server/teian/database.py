@@ -53,6 +53,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_size=settings.database_pool_size,
         max_overflow=BACKGROUND_CONNECTION_COUNT,
         pool_pre_ping=True,
+        # Keeps prepared statements in use, and large receive buffers to a few connections.
+        pool_use_lifo=True,
         # Bound parameters contain user text and tokens, which must stay out of logs.
         hide_parameters=True,
         connect_args={

@@ -13,6 +13,7 @@ from teian.reports.models import Report
 from teian.sync.entities import (
     copy_given_fields,
     edit_entity,
+    find_by_id,
     get_owned_entity,
     is_already_created,
     restore_entity,
@@ -42,7 +43,7 @@ def allocate_card_position(
 
 def resolve_report_id(write: Write, report_id: UUID | None) -> UUID | None:
     """Another device may have deleted the report; the item is then saved unlinked."""
-    report = write.session.get(Report, report_id) if report_id else None
+    report = find_by_id(write.session, Report, report_id) if report_id else None
     if report and report.owner_id != write.owner_id:
         raise NotFoundError("Report", report_id)
     return report.id if report and not report.deleted_at else None

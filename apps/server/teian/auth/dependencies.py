@@ -21,10 +21,11 @@ async def get_auth_session_id(
     return sessions.decode_session_token(settings, credentials.credentials)
 
 
+AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+
+
 def get_current_auth_session(
-    auth_session_id: Annotated[UUID, Depends(get_auth_session_id)],
-    session: DatabaseSession,
-    session_factory: AppSessionFactory,
+    auth_session_id: AuthSessionId, session: DatabaseSession, session_factory: AppSessionFactory
 ) -> AuthSession:
     auth_session = sessions.get_active_auth_session(session, auth_session_id)
     sessions.renew_auth_session(session_factory, auth_session)

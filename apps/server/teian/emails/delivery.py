@@ -43,27 +43,28 @@ SELECT_JOB_FOR_UPDATE = (
     )
     .with_for_update(of=EmailJob)
 )
+DUE_JOBS = (
+    select(EmailJob.id)
+    .where(EmailJob.status == EmailStatus.QUEUED, EmailJob.next_attempt_at <= bindparam("now"))
+    .order_by(EmailJob.next_attempt_at)
+    .limit(bindparam("job_count"))
+    .with_for_update(skip_locked=True)
+    .cte()
+)
+CLAIM_DUE_JOBS = (
+    update(EmailJob)
+    .where(EmailJob.id == DUE_JOBS.c.id)
+    .values(next_attempt_at=bindparam("lease_end"), is_delayed=False)
+    .returning(EmailJob.id)
+)
 
 
 def claim_due_email_jobs(session: Session, settings: Settings, limit: int) -> list[UUID]:
     """Lease up to `limit` jobs. If this process dies, they are due again when the lease ends."""
     now = get_current_time()
     lease = timedelta(seconds=settings.smtp_timeout_seconds * MAX_SMTP_ROUND_TRIPS)
-    due_jobs = (
-        select(EmailJob.id)
-        .where(EmailJob.status == EmailStatus.QUEUED, EmailJob.next_attempt_at <= now)
-        .order_by(EmailJob.next_attempt_at)
-        .limit(limit)
-        .with_for_update(skip_locked=True)
-        .cte()
-    )
-    claim = (
-        update(EmailJob)
-        .where(EmailJob.id == due_jobs.c.id)
-        .values(next_attempt_at=now + lease, is_delayed=False)
-        .returning(EmailJob.id)
-    )
-    return list(session.scalars(claim))
+    parameters = {"now": now, "lease_end": now + lease, "job_count": limit}
+    return list(session.connection().scalars(CLAIM_DUE_JOBS, parameters))
 
 
 def lock_email_job(session: Session, job_id: UUID) -> tuple[Write, EmailJob] | None:

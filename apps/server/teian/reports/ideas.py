@@ -7,11 +7,13 @@ from teian.errors import ConflictError, ErrorCode, NotFoundError
 from teian.reports.models import Idea, Report, ReportStatus
 from teian.reports.participants import get_participant
 from teian.reports.schemas import MAX_IDEAS, IdeaCreate, IdeaUpdate
-from teian.sync.entities import copy_given_fields, is_already_created
+from teian.sync.entities import copy_given_fields, find_by_id, is_already_created
 from teian.sync.positions import OrderedList
 from teian.sync.writes import Write, record_edit
 
-REPORT_IDEAS = OrderedList(Idea, Idea.report_id == bindparam("report_id"))
+IS_IN_REPORT = Idea.report_id == bindparam("report_id")
+REPORT_IDEAS = OrderedList(Idea, IS_IN_REPORT)
+COUNT_IDEAS = select(func.count()).where(IS_IN_REPORT)
 
 
 class ReportNeedsIdeaError(ConflictError):
@@ -20,13 +22,12 @@ class ReportNeedsIdeaError(ConflictError):
 
 
 def find_idea(write: Write, report: Report, idea_id: UUID) -> Idea | None:
-    idea = write.session.get(Idea, idea_id)
+    idea = find_by_id(write.session, Idea, idea_id)
     return idea if idea and idea.report_id == report.id else None
 
 
 def count_ideas(write: Write, report: Report) -> int:
-    statement = select(func.count()).where(Idea.report_id == report.id)
-    return write.session.execute(statement).scalar_one()
+    return write.session.scalars(COUNT_IDEAS, {"report_id": report.id}).one()
 
 
 def resolve_section_label(report: Report, label: str | None) -> str | None:

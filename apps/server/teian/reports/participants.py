@@ -6,12 +6,12 @@ from sqlalchemy import exists, select
 from teian.errors import ConflictError, ErrorCode, NotFoundError
 from teian.reports.models import Idea, Participant, Report
 from teian.reports.schemas import MAX_PARTICIPANTS, ParticipantCreate, ParticipantUpdate
-from teian.sync.entities import copy_given_fields, is_already_created
+from teian.sync.entities import copy_given_fields, find_by_id, is_already_created
 from teian.sync.writes import Write, record_edit
 
 
 def find_participant(write: Write, report: Report, participant_id: UUID) -> Participant | None:
-    participant = write.session.get(Participant, participant_id)
+    participant = find_by_id(write.session, Participant, participant_id)
     return participant if participant and participant.report_id == report.id else None
 
 

@@ -3,9 +3,9 @@ from typing import Annotated
 
 from fastapi import Depends, Header, Query
 
-from teian.auth.dependencies import CurrentUser
+from teian.auth.dependencies import AuthSessionId, get_current_auth_session
 from teian.clock import get_current_time
-from teian.database import DatabaseSession
+from teian.database import AppSessionFactory, DatabaseSession
 from teian.sync.schemas import EditTime, PullQuery, QueuedWrite
 from teian.sync.writes import Write, begin_write
 
@@ -22,9 +22,14 @@ IdempotencyKeyHeader = Annotated[
 
 
 def begin_owner_write(
-    session: DatabaseSession, user: CurrentUser, idempotency_key: IdempotencyKeyHeader = None
+    auth_session_id: AuthSessionId,
+    session: DatabaseSession,
+    session_factory: AppSessionFactory,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> Write:
-    return begin_write(session, user.id, idempotency_key)
+    """Authenticate here: as a dependency of its own, that would cost a second thread switch."""
+    auth_session = get_current_auth_session(auth_session_id, session, session_factory)
+    return begin_write(session, auth_session.user_id, idempotency_key)
 
 
 async def get_body_edit_time(body: QueuedWrite | None = None) -> datetime:

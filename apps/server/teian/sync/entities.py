@@ -1,9 +1,11 @@
 """Loading, creating, soft-deleting and restoring the entities of a write's owner."""
 
 from datetime import datetime
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from teian.clock import get_current_time
@@ -13,6 +15,7 @@ from teian.sync.models import SyncedEntity
 from teian.sync.schemas import QueuedWrite
 from teian.sync.writes import Write, record_edit
 
+RowT = TypeVar("RowT", bound=Base)
 EntityT = TypeVar("EntityT", bound=SyncedEntity)
 
 
@@ -21,10 +24,20 @@ class DuplicateIdError(ConflictError):
         super().__init__(ErrorCode.DUPLICATE_ID, f"{model.__name__} id={entity_id} is in use")
 
 
+@cache
+def select_by_id(model: type[RowT]) -> Select[RowT]:
+    return select(model).filter_by(id=bindparam("row_id"))
+
+
+def find_by_id(session: Session, model: type[RowT], row_id: UUID) -> RowT | None:
+    """Faster than `Session.get`, which builds its statement at every call."""
+    return session.scalars(select_by_id(model), {"row_id": row_id}).first()
+
+
 def get_owned_entity(
     write: Write, model: type[EntityT], entity_id: UUID, *, include_deleted: bool = False
 ) -> EntityT:
-    entity = write.session.get(model, entity_id)
+    entity = find_by_id(write.session, model, entity_id)
     if (
         entity is None
         or entity.owner_id != write.owner_id
@@ -38,7 +51,7 @@ def is_already_created(
     session: Session, model: type[Base], entity_id: UUID, **expected_parent: UUID
 ) -> bool:
     """Tell a repeated create, which succeeds, from an id that belongs to another parent."""
-    entity = session.get(model, entity_id)
+    entity = find_by_id(session, model, entity_id)
     if entity is None:
         return False
     if any(getattr(entity, name) != value for name, value in expected_parent.items()):
@@ -47,7 +60,7 @@ def is_already_created(
 
 
 def check_id_is_unused(session: Session, model: type[Base], entity_id: UUID) -> None:
-    if session.get(model, entity_id):
+    if find_by_id(session, model, entity_id):
         raise DuplicateIdError(model, entity_id)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Uuid, bindparam, select, tuple_, update
+from sqlalchemy import ColumnElement, bindparam, func, select, tuple_, update
 
 from teian.action_items.models import ActionItem
 from teian.reports.models import Idea
@@ -54,16 +54,16 @@ class OrderedList:
         self, model: type[Idea] | type[ActionItem], condition: ColumnElement[bool]
     ) -> None:
         self.model = model
-        other_rows = select(model.position).where(condition, model.id != bindparam("row_id"))
-        sort_key = tuple_(model.position, model.id)
-        next_row = tuple_(
-            bindparam("upper_bound", type_=BigInteger), bindparam("before_id", type_=Uuid)
-        )
+        is_other_row = condition & (model.id != bindparam("row_id"))
+        other_rows = select(model.position, model.id).where(is_other_row)
+        next_row = other_rows.where(model.id == bindparam("before_id")).subquery()
+        precedes_next_row = tuple_(model.position, model.id) < tuple_(*next_row.c)
         # Built once, because building a statement takes longer than running it.
-        self.select_last = other_rows.order_by(model.position.desc()).limit(1)
-        self.select_next = other_rows.where(model.id == bindparam("before_id"))
-        self.select_previous = self.select_last.where(sort_key < next_row)
-        self.select_all = other_rows.add_columns(model.id).order_by(model.position, model.id)
+        self.select_all = other_rows.order_by(model.position, model.id)
+        self.select_last = select(func.max(model.position)).where(is_other_row)
+        self.select_bounds = select(
+            self.select_last.where(precedes_next_row).scalar_subquery(), next_row.c.position
+        )
 
     def allocate_position(
         self, write: Write, row_id: UUID, before_id: UUID | None, **condition_parameters: object
@@ -71,12 +71,12 @@ class OrderedList:
         """Return a position for `row_id` just before `before_id`, or last if there is none."""
         session = write.session
         parameters = {"row_id": row_id, "before_id": before_id, **condition_parameters}
-        upper_bound = session.scalar(self.select_next, parameters) if before_id else None
-        if upper_bound is None:
+        bounds = session.execute(self.select_bounds, parameters).first() if before_id else None
+        if bounds is None:
             return (session.scalar(self.select_last, parameters) or 0) + POSITION_GAP
 
-        parameters["upper_bound"] = upper_bound
-        lower_bound = session.scalar(self.select_previous, parameters)
+        lower_bound: int | None = bounds[0]
+        upper_bound: int = bounds[1]
         if lower_bound is None:
             return upper_bound - POSITION_GAP
         if upper_bound - lower_bound > 1:
