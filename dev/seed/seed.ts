@@ -22,6 +22,7 @@ const HOURS_PER_DAY = 24;
 
 // The server sets these two times from its own clock, so the API cannot backdate them.
 const BACKDATE_ASSIGNMENTS_SQL = `
+  WITH cleared_cache AS (UPDATE action_items SET cached_json_revision = NULL)
   UPDATE assignments SET
     last_email_at = CASE WHEN last_email_at IS NOT NULL THEN item.created_at END,
     work_finished_at = CASE WHEN work_finished_at IS NOT NULL THEN (

@@ -1,4 +1,6 @@
-from collections.abc import AsyncIterator
+import logging
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from enum import Enum as PythonEnum
 from typing import Annotated
@@ -6,9 +8,12 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from teian.settings import DatabaseSettings
+
+logger = logging.getLogger(__name__)
 
 BACKGROUND_CONNECTION_COUNT = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -66,6 +71,15 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def suppress_database_outage(action: str) -> Iterator[None]:
+    """For jobs that poll: the scheduler would log a traceback at every run during an outage."""
+    try:
+        yield
+    except OperationalError as error:
+        logger.warning("Cannot %s: %s", action, error.args[0])
 
 
 async def get_session_factory(request: Request) -> SessionFactory:

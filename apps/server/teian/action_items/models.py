@@ -75,6 +75,11 @@ class ActionItem(SyncedEntity):
         Index(None, "owner_id", "revision", "id"),
         Index(None, "owner_id", "status", "position", "id"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
+        Index(
+            None,
+            "revision",
+            postgresql_where=text("cached_json_revision IS DISTINCT FROM revision"),
+        ),
     )
 
     report_id: Mapped[UUID | None] = mapped_column(
@@ -90,6 +95,11 @@ class ActionItem(SyncedEntity):
     completed_at: Mapped[datetime | None]
     last_reminder_at: Mapped[datetime | None]
     reminded_due_date: Mapped[date | None]
+
+    # Only json_cache.py reads and writes these.
+    cached_json: Mapped[str | None] = mapped_column(deferred=True)
+    cached_json_revision: Mapped[int | None] = mapped_column(BigInteger)
+    cached_json_format: Mapped[int | None] = mapped_column(BigInteger)
 
     owner: Mapped[User] = relationship()
     assignments: Mapped[list[Assignment]] = relationship(

@@ -6,10 +6,9 @@ from uuid import UUID
 
 from apscheduler.events import EVENT_SCHEDULER_SHUTDOWN
 from apscheduler.schedulers.base import BaseScheduler
-from sqlalchemy.exc import OperationalError
 
 from teian.clock import get_current_time
-from teian.database import SessionFactory
+from teian.database import SessionFactory, suppress_database_outage
 from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
 from teian.emails.reminders import enqueue_due_reminders
 from teian.settings import Settings
@@ -33,14 +32,11 @@ class EmailDispatcher:
         # A job that waited for a thread would use up its lease.
         self.deliveries = [delivery for delivery in self.deliveries if not delivery.done()]
         idle_thread_count = MAX_CONCURRENT_DELIVERIES - len(self.deliveries)
-        try:
+        with suppress_database_outage("claim email jobs"):
             with self.session_factory.begin() as session:
                 job_ids = claim_due_email_jobs(session, self.settings, idle_thread_count)
-        except OperationalError as error:
-            # The scheduler would log a traceback at every poll of an outage.
-            logger.warning("Cannot claim email jobs: %s", error.args[0])
-            return
-        self.deliveries += [self.executor.submit(self.run_delivery, job_id) for job_id in job_ids]
+            for job_id in job_ids:
+                self.deliveries.append(self.executor.submit(self.run_delivery, job_id))
 
     def run_delivery(self, job_id: UUID) -> None:
         try:

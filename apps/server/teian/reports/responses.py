@@ -13,7 +13,13 @@ from teian.reports.models import Idea, Participant, Report
 from teian.settings import Settings
 from teian.sync import pulls
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import build_json_response, nest_rows, select_fields, select_json
+from teian.sync.serialization import (
+    build_json_column,
+    build_json_response,
+    nest_rows,
+    select_fields,
+    select_json,
+)
 from teian.sync.writes import Write
 
 PAGE_SIZE = 20
@@ -46,7 +52,7 @@ IS_REQUESTED_REPORT = (Report.id == bindparam("report_id")) & (
     Report.owner_id == bindparam("owner_id")
 )
 SELECT_REPORT = select_json(REPORT_FIELDS.where(IS_REQUESTED_REPORT))
-SELECT_REPORT_PAGE = pulls.select_page(REPORT_FIELDS, Report)
+SELECT_REPORT_PAGE = pulls.select_page(build_json_column(REPORT_FIELDS, Report), Report)
 SELECT_PARTICIPANT = select_json(
     PARTICIPANT_FIELDS.join(Report).where(
         IS_REQUESTED_REPORT, Participant.id == bindparam("child_id")

@@ -4,11 +4,10 @@ import json
 import math
 from collections.abc import Iterable, Iterator
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
 from fastapi import Request, Response
-from sqlalchemy import BigInteger, Select, Uuid, bindparam, tuple_
+from sqlalchemy import BigInteger, ColumnElement, Select, Uuid, bindparam, select, tuple_
 from sqlalchemy.orm import Session
 
 from teian.auth.models import User
@@ -19,7 +18,6 @@ from teian.sync.serialization import (
     build_json_response,
     build_large_json_response,
     fetch_json_rows,
-    select_json,
 )
 
 MAX_UUID = UUID(int=2**128 - 1)
@@ -28,12 +26,13 @@ MAX_PAGE_BYTES = 1_500_000
 BATCHES_PER_PAGE = 10
 
 
-def select_page(fields: Select[Any], model: type[SyncedEntity]) -> Select[str]:
+def select_page(json_column: ColumnElement[str], model: type[SyncedEntity]) -> Select[str]:
     cursor = tuple_(
         bindparam("after_revision", type_=BigInteger), bindparam("after_id", type_=Uuid)
     )
-    return select_json(
-        fields.where(model.owner_id == bindparam("owner_id"))
+    return (
+        select(json_column)
+        .where(model.owner_id == bindparam("owner_id"))
         .where(tuple_(model.revision, model.id) > cursor)
         .order_by(model.revision, model.id)
         .limit(bindparam("page_size"))

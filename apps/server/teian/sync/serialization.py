@@ -43,6 +43,11 @@ def select_json(query: Select[Any]) -> Select[str]:
     return select(cast(func.row_to_json(query.subquery().table_valued()), Text))
 
 
+def build_json_column(fields: Select[Any], model: type[Base]) -> ColumnElement[str]:
+    """Turn `fields` into a column with the JSON of the enclosing statement's `model` row."""
+    return select_json(fields.correlate(model)).scalar_subquery()
+
+
 def build_json_response(content: str | bytes, status_code: int = HTTPStatus.OK) -> Response:
     return Response(content, status_code, media_type="application/json")
 

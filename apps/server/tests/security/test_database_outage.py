@@ -3,6 +3,7 @@ from contextlib import ExitStack, contextmanager
 import pytest
 from sqlalchemy import make_url
 
+from teian.action_items.json_cache import refresh_json_cache
 from teian.emails import delivery
 from teian.emails.worker import EmailDispatcher
 from tests.conftest import execute_on_server
@@ -86,5 +87,12 @@ def test_email_poll_logs_one_warning_during_an_outage(
 ):
     with disconnect_database(database_url):
         EmailDispatcher(session_factory, settings).dispatch_due_jobs()
+
+    assert [record.levelname for record in caplog.records] == ["WARNING"]
+
+
+def test_cache_refresh_logs_one_warning_during_an_outage(database_url, session_factory, caplog):
+    with disconnect_database(database_url):
+        refresh_json_cache(session_factory)
 
     assert [record.levelname for record in caplog.records] == ["WARNING"]
