@@ -22,7 +22,7 @@ from teian.sync.serialization import (
 
 PAGE_SIZE = 500
 MAX_ASSIGNED_ITEMS = 500
-ASSIGNED_ITEM_BATCH_SIZE = 50
+ASSIGNED_ITEM_BATCH_SIZE = 25
 
 IS_REQUESTED_ITEM = ActionItem.id == bindparam("action_item_id")
 SELECT_ACTION_ITEM = select_json(

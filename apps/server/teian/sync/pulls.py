@@ -100,12 +100,12 @@ def build_page_response(
         "page_size": page_size + 1,
         **field_parameters,
     }
-    if query.since_revision:
+    batch_size = math.ceil(page_size / BATCHES_PER_PAGE)
+    # A write nearly always changes one entity, so the rows of a few revisions need no batches.
+    if query.since_revision and user.latest_revision - query.since_revision <= batch_size:
         rows = fetch_json_rows(session, statement, parameters)
         return build_json_response(b"".join(generate_page_json(user, rows, page_size)))
 
-    # A first load compresses each batch while PostgreSQL builds the next one. The cursor's round
-    # trips would only slow down a refresh.
-    batch_size = math.ceil(page_size / BATCHES_PER_PAGE)
+    # With batches, the rows beyond MAX_PAGE_BYTES are neither built nor held in memory.
     rows = fetch_json_rows(session, statement, parameters, batch_size)
     return build_large_json_response(request, generate_page_json(user, rows, page_size))

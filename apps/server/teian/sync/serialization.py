@@ -11,7 +11,7 @@ from fastapi import Request, Response
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, cast, func, select
 from sqlalchemy.orm import Session
 
-from teian.compression import gzip_concurrently
+from teian.compression import gzip_chunks
 from teian.database import Base
 from teian.schemas import ApiSchema
 
@@ -79,6 +79,6 @@ def build_large_json_response(request: Request, json_chunks: Iterable[bytes]) ->
     """Compress `json_chunks` as they are produced, so the whole text is never in memory."""
     if "gzip" not in request.headers.get("Accept-Encoding", ""):
         return build_json_response(b"".join(json_chunks))
-    response = build_json_response(gzip_concurrently(json_chunks))
+    response = build_json_response(gzip_chunks(json_chunks))
     response.headers.update(GZIP_HEADERS)
     return response

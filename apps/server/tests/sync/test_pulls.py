@@ -2,6 +2,7 @@ import pytest
 
 from teian.action_items import responses as action_item_responses
 from teian.sync import pulls
+from teian.sync.serialization import fetch_json_rows
 from tests.bulk_factories import insert_action_items
 from tests.factories import (
     add_idea,
@@ -110,6 +111,24 @@ def test_page_ends_with_the_entity_that_reaches_the_byte_limit(client, monkeypat
 
     assert len(first_page["items"]) == 2
     assert [item["id"] for item in pull_all_pages(client, "/action-items", first_page)] == item_ids
+
+
+@pytest.mark.parametrize(("change_count", "expected_batch_size"), [(1, None), (3, 2)])
+def test_refresh_reads_in_batches_only_after_many_changes(
+    client, monkeypatch, change_count, expected_batch_size
+):
+    revision = create_report(client)["revision"]
+    reports = [create_report(client) for _ in range(change_count)]
+    batch_sizes = []
+
+    def record_batch_size(session, statement, parameters, batch_size=None):
+        batch_sizes.append(batch_size)
+        return fetch_json_rows(session, statement, parameters, batch_size)
+
+    monkeypatch.setattr(pulls, "fetch_json_rows", record_batch_size)
+
+    assert pull_page(client, "/reports", sinceRevision=revision)["items"] == reports
+    assert batch_sizes == [expected_batch_size]
 
 
 def test_first_load_has_the_same_content_with_and_without_gzip(client, session):
