@@ -1,5 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
+from time import monotonic, sleep
+
+TIMEOUT_SECONDS = 30
 
 
 def run_concurrently(function, arguments):
@@ -13,3 +16,10 @@ def run_concurrently(function, arguments):
 
     with ThreadPoolExecutor(len(arguments)) as executor:
         return list(executor.map(call_after_barrier, arguments))
+
+
+def wait_until(condition):
+    deadline = monotonic() + TIMEOUT_SECONDS
+    while not condition():
+        assert monotonic() < deadline, f"condition is false after {TIMEOUT_SECONDS} seconds"
+        sleep(0.01)

@@ -13,7 +13,8 @@ from teian.auth.models import User
 from teian.auth.sessions import create_session_token
 from teian.clock import get_current_time
 from teian.database import Base
-from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
+from teian.emails.attempts import claim_due_email_jobs
+from teian.emails.delivery import Delivery
 from teian.main import create_app
 from teian.settings import DatabaseSettings, Settings
 from tests.smtp_server import run_smtp_server
@@ -113,9 +114,9 @@ def deliver_due_emails(session_factory, settings, smtp_server):
     def deliver_emails():
         previous_count = len(smtp_server.emails)
         with session_factory.begin() as session:
-            job_ids = claim_due_email_jobs(session, settings, limit=100)
-        for job_id in job_ids:
-            deliver_email_job(session_factory, settings, job_id)
+            job_ids_by_owner = claim_due_email_jobs(session, settings, limit=100)
+        for owner_id, job_ids in job_ids_by_owner.items():
+            Delivery(session_factory, settings, owner_id, job_ids).run()
         return smtp_server.emails[previous_count:]
 
     return deliver_emails

@@ -1,7 +1,7 @@
 """Rendering of emails and their serialization as MIME messages."""
 
+import quopri
 from dataclasses import dataclass, field
-from email.charset import QP, Charset
 from email.mime.multipart import MIMEMultipart
 from email.mime.nonmultipart import MIMENonMultipart
 from email.policy import SMTPUTF8
@@ -12,9 +12,6 @@ from teian.emails.headers import encode_address, encode_subject
 from teian.templating import create_template_environment
 
 TEMPLATES = create_template_environment("teian.emails")
-# 7-bit bodies pass through every server; only a non-ASCII mailbox name then needs SMTPUTF8.
-BODY_CHARSET = Charset("utf-8")
-BODY_CHARSET.body_encoding = QP
 # Quoted-printable text never contains "=_", so no body can end its own part (RFC 2045).
 PART_BOUNDARY = "=_teian"
 VERBATIM_HEADER_POLICY = SMTPUTF8.clone(refold_source="none")
@@ -32,8 +29,11 @@ class OutgoingEmail:
 
 def build_body_part(email: OutgoingEmail, extension: str, subtype: str) -> MIMENonMultipart:
     template = TEMPLATES.get_template(f"{email.template_name}.{extension}")
+    body = template.render(subject=email.subject, **email.context)
     part = MIMENonMultipart("text", subtype, charset="utf-8")
-    part.set_payload(template.render(subject=email.subject, **email.context), BODY_CHARSET)
+    # 7-bit bodies pass through every server; only a non-ASCII mailbox name then needs SMTPUTF8.
+    part["Content-Transfer-Encoding"] = "quoted-printable"
+    part.set_payload(quopri.encodestring(body.encode()).decode())
     return part
 
 

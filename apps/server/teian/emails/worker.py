@@ -2,47 +2,57 @@
 
 import logging
 from concurrent.futures import Future, ThreadPoolExecutor
-from uuid import UUID
 
 from apscheduler.events import EVENT_SCHEDULER_SHUTDOWN
 from apscheduler.schedulers.base import BaseScheduler
 
 from teian.clock import get_current_time
 from teian.database import SessionFactory, suppress_database_outage
-from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
+from teian.emails.attempts import claim_due_email_jobs
+from teian.emails.delivery import Delivery
 from teian.emails.reminders import enqueue_due_reminders
 from teian.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 0.5
-MAX_CONCURRENT_DELIVERIES = 20
+MAX_CONCURRENT_JOBS = 20
+
+
+def run_delivery(delivery: Delivery) -> None:
+    try:
+        delivery.run()
+    except Exception:
+        logger.exception(
+            "Email jobs are retried when their lease ends: job_ids=%s",
+            ",".join(map(str, delivery.pending_job_ids)),
+        )
 
 
 class EmailDispatcher:
-    """Gives each due job a thread of its own, so that a hanging connection delays no other job."""
+    """Starts one delivery for each owner who has due jobs."""
 
     def __init__(self, session_factory: SessionFactory, settings: Settings) -> None:
         self.session_factory = session_factory
         self.settings = settings
-        self.executor = ThreadPoolExecutor(MAX_CONCURRENT_DELIVERIES, "email")
-        self.deliveries: list[Future[None]] = []
+        self.executor = ThreadPoolExecutor(MAX_CONCURRENT_JOBS, "email")
+        self.deliveries: dict[Future[None], Delivery] = {}
+
+    def count_pending_jobs(self) -> int:
+        self.deliveries = {
+            future: delivery for future, delivery in self.deliveries.items() if not future.done()
+        }
+        return sum(len(delivery.pending_job_ids) for delivery in self.deliveries.values())
 
     def dispatch_due_jobs(self) -> None:
         # A job that waited for a thread would use up its lease.
-        self.deliveries = [delivery for delivery in self.deliveries if not delivery.done()]
-        idle_thread_count = MAX_CONCURRENT_DELIVERIES - len(self.deliveries)
+        limit = MAX_CONCURRENT_JOBS - self.count_pending_jobs()
         with suppress_database_outage("claim email jobs"):
             with self.session_factory.begin() as session:
-                job_ids = claim_due_email_jobs(session, self.settings, idle_thread_count)
-            for job_id in job_ids:
-                self.deliveries.append(self.executor.submit(self.run_delivery, job_id))
-
-    def run_delivery(self, job_id: UUID) -> None:
-        try:
-            deliver_email_job(self.session_factory, self.settings, job_id)
-        except Exception:
-            logger.exception("Email job is retried when its lease ends: job_id=%s", job_id)
+                job_ids_by_owner = claim_due_email_jobs(session, self.settings, limit)
+            for owner_id, job_ids in job_ids_by_owner.items():
+                delivery = Delivery(self.session_factory, self.settings, owner_id, job_ids)
+                self.deliveries[self.executor.submit(run_delivery, delivery)] = delivery
 
 
 def schedule_email_jobs(

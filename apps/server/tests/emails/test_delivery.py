@@ -2,12 +2,15 @@ from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
+from jinja2 import UndefinedError
 from sqlalchemy import select
 
 from teian.auth.account_service import delete_account
 from teian.clock import get_current_time
-from teian.emails.delivery import claim_due_email_jobs, deliver_email_job
+from teian.emails.attempts import claim_due_email_jobs
+from teian.emails.delivery import Delivery
 from teian.emails.models import EmailJob
+from teian.emails.smtp import send_email
 from teian.main import create_app
 from teian.sync.writes import begin_write
 from tests.concurrency import run_concurrently
@@ -156,10 +159,10 @@ def test_job_of_a_crashed_worker_is_sent_when_its_lease_ends(
 
 def test_job_deleted_after_its_claim_is_not_sent(client, session_factory, settings, smtp_server):
     item = create_action_item(client)
-    [job_id] = claim_jobs(session_factory, settings)
+    job_ids = claim_jobs(session_factory, settings)[client.user.id]
     read_json(client.delete(f"/action-items/{item['id']}"))
 
-    deliver_email_job(session_factory, settings, job_id)
+    Delivery(session_factory, settings, client.user.id, job_ids).run()
 
     assert smtp_server.emails == []
 
@@ -199,7 +202,7 @@ def test_restore_requeues_an_unsent_email_although_a_later_job_failed(
     read_json(assignee_client.post(f"{path}/work-finished"))
     later_job_id = session.scalar(select(EmailJob.id).where(EmailJob.kind == "work_finished"))
     smtp_server.is_rejecting = True
-    deliver_email_job(session_factory, settings, later_job_id)
+    Delivery(session_factory, settings, client.user.id, [later_job_id]).run()
     smtp_server.is_rejecting = False
 
     read_json(client.delete(path))
@@ -234,6 +237,23 @@ def test_hanging_connection_blocks_neither_other_jobs_nor_the_api(client, settin
 
     assert len(emails) == 1
     assert response.status_code == 200
+
+
+def test_email_that_cannot_be_rendered_fails_without_affecting_the_other(
+    client, session, deliver_due_emails, monkeypatch
+):
+    def send_unless_recipient_is_jo(settings, email):
+        if email.recipient == "jo@example.com":
+            raise UndefinedError
+        send_email(settings, email)
+
+    create_action_item(client, assignees=TWO_ASSIGNEES)
+    monkeypatch.setattr("teian.emails.delivery.send_email", send_unless_recipient_is_jo)
+
+    deliver_due_emails()
+
+    jobs = session.scalars(select(EmailJob).order_by(EmailJob.recipient))
+    assert [(job.status, job.attempts) for job in jobs] == [("queued", 1), ("sent", 1)]
 
 
 def test_timeout_counts_as_a_failed_attempt(
