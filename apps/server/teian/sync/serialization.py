@@ -4,6 +4,7 @@ One query returns an entity with all its children, and Python creates no object 
 """
 
 from collections.abc import Iterable, Iterator, Mapping
+from concurrent.futures import ThreadPoolExecutor
 from http import HTTPStatus
 from typing import Any
 
@@ -16,6 +17,8 @@ from teian.database import Base
 from teian.schemas import ApiSchema
 
 GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+# Bounds a worker's memory: the allocator keeps what each thread has used at its peak.
+LARGE_RESPONSE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="large-response")
 
 
 def select_fields(
@@ -77,8 +80,10 @@ def generate_json_array(json_rows: Iterable[bytes]) -> Iterator[bytes]:
 
 def build_large_json_response(request: Request, json_chunks: Iterable[bytes]) -> Response:
     """Compress `json_chunks` as they are produced, so the whole text is never in memory."""
-    if "gzip" not in request.headers.get("Accept-Encoding", ""):
-        return build_json_response(b"".join(json_chunks))
-    response = build_json_response(gzip_chunks(json_chunks))
-    response.headers.update(GZIP_HEADERS)
+    accepts_gzip = "gzip" in request.headers.get("Accept-Encoding", "")
+    encode_chunks = gzip_chunks if accepts_gzip else b"".join
+    content = LARGE_RESPONSE_EXECUTOR.submit(encode_chunks, json_chunks).result()
+    response = build_json_response(content)
+    if accepts_gzip:
+        response.headers.update(GZIP_HEADERS)
     return response
