@@ -11,6 +11,7 @@ def upgrade() -> None:
     op.add_column("action_items", sa.Column("cached_json", sa.Text()))
     op.add_column("action_items", sa.Column("cached_json_revision", sa.BigInteger()))
     op.add_column("action_items", sa.Column("cached_json_format", sa.BigInteger()))
+    op.execute("ALTER TABLE action_items SET (toast_tuple_target = 4096)")
     op.create_index(
         op.f("ix_action_items_revision"),
         "action_items",
@@ -21,6 +22,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_action_items_revision"), table_name="action_items")
+    op.execute("ALTER TABLE action_items RESET (toast_tuple_target)")
     op.drop_column("action_items", "cached_json_format")
     op.drop_column("action_items", "cached_json_revision")
     op.drop_column("action_items", "cached_json")
