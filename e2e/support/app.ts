@@ -4,11 +4,20 @@ import { extractText } from 'unpdf';
 
 type TabName = 'Reports' | 'Board' | 'Learn' | 'Awards' | 'Profile';
 
-/** Opens the app and signs in through its form. */
-export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** Opens the app and fills in its sign-in form. */
+export async function fillSignInForm(page: Page, { email, password }: Credentials) {
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
+}
+
+export async function signIn(page: Page, credentials: Credentials) {
+  await fillSignInForm(page, credentials);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('tablist')).toBeVisible();
 }

@@ -26,7 +26,7 @@ const waitForPageTimer = (page: Page, delayMs: number) =>
   page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), delayMs);
 
 /** Starts a touch on `source`. Playwright's own touch API can only tap, so this uses CDP. */
-async function startTouch(page: Page, source: Target) {
+export async function startTouch(page: Page, source: Target) {
   // A trial tap waits until the element is in view, at rest and not covered.
   if (!('x' in source)) await source.tap({ trial: true });
   const session = await page.context().newCDPSession(page);
@@ -57,10 +57,12 @@ async function startTouch(page: Page, source: Target) {
   };
 }
 
+export const waitForLongPress = (page: Page) => waitForPageTimer(page, LONG_PRESS_MS);
+
 /** Long-presses `source` without ending the touch. */
 export async function startDrag(page: Page, source: Target) {
   const touch = await startTouch(page, source);
-  await waitForPageTimer(page, LONG_PRESS_MS);
+  await waitForLongPress(page);
   return touch;
 }
 
