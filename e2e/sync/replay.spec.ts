@@ -84,6 +84,39 @@ test('a create, an acknowledgement and two moves apply an hour later', async ({
   });
 });
 
+test('a batch of dependent writes that is sent again after a crash applies once', async ({
+  backend,
+  account,
+}) => {
+  const { id } = await createActionItem(account.api, { isAcknowledged: true });
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  device.isOnline = false;
+  await device.enqueueMutations(
+    buildRename(id, 'First'),
+    buildMove(id, 'in_progress'),
+    buildRename(id, 'Second'),
+    buildMove(id, 'in_review'),
+    { type: 'actionItem/delete', actionItemId: id },
+    { type: 'actionItem/restore', actionItemId: id },
+  );
+  device.isOnline = true;
+  // The first write is cached and removed. The other five are cached, and stay in the stored queue.
+  device.storage.remainingWriteCount = 3;
+  await device.worker.pushQueue();
+  device.clearFaults();
+  await device.launch();
+  expect(device.state.data.mutations).toHaveLength(5);
+
+  await device.worker.synchronize();
+
+  const item = await getActionItem(account.api, id);
+  expect(item.statusChanges).toMatchObject([{ to: 'in_progress' }, { to: 'in_review' }]);
+  expect(selectActionItems(device.state)).toMatchObject([
+    { title: 'Second', statusChanges: item.statusChanges },
+  ]);
+  expect(device.state.toast.current).toBeNull();
+});
+
 test('an offline move applies although the assignee finished the work after it', async ({
   backend,
   account,

@@ -2,14 +2,19 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { HttpClient } from '@/services/httpClient';
 import { getServerTimeMs } from '@/store/slices/clock';
-import { appendMutations, rejectMutation } from '@/store/slices/data';
+import {
+  acknowledgeMutations,
+  appendMutations,
+  rejectMutation,
+  type Acknowledgement,
+} from '@/store/slices/data';
 import type { RootState } from '@/store/types';
 
 import { indexById } from './collections';
 import { createTaskQueue } from './createTaskQueue';
 import { getEditTime } from './editTime';
 import type { Mutation, MutationInput } from './mutations';
-import { writeCache, type Cache } from './storage/cache';
+import { CacheWriter } from './storage/CacheWriter';
 import type { StoredState } from './storage/storedState';
 import type { UserStorage } from './storage/UserStorage';
 import type { UnsavedChange } from './unsavedChange';
@@ -32,8 +37,8 @@ export class UserSession {
 
   private readonly dependencies: Dependencies;
   private readonly runEnqueueTask = createTaskQueue();
+  private readonly cacheWriter: CacheWriter;
   private lastSequenceNumber: number;
-  private storedCache: Cache;
 
   constructor(dependencies: Dependencies, storedState: StoredState) {
     this.dependencies = dependencies;
@@ -41,7 +46,7 @@ export class UserSession {
     this.storage = dependencies.storage;
     this.getState = dependencies.getState;
     this.lastSequenceNumber = storedState.mutations.at(-1)?.sequenceNumber ?? 0;
-    this.storedCache = storedState.cache;
+    this.cacheWriter = new CacheWriter(dependencies.storage, storedState.cache);
   }
 
   dispatch(action: UnknownAction): void {
@@ -63,6 +68,16 @@ export class UserSession {
     });
   }
 
+  /** Removes accepted mutations from the queue, and from storage once the cache has their effect. */
+  async acknowledgeMutations(acknowledgements: Acknowledgement[]): Promise<void> {
+    // A closed session cannot write the cache, so the next one sends these mutations again.
+    if (acknowledgements.length === 0 || this.isClosed) return;
+    this.dispatch(acknowledgeMutations(acknowledgements));
+    await this.saveCache();
+    const ids = acknowledgements.map(({ mutation }) => mutation.id);
+    await this.storage.removeValues('mutations', ids);
+  }
+
   /** Rolls a mutation back. Its text is stored first, so a crash in between cannot lose it. */
   async rejectMutation(change: UnsavedChange): Promise<void> {
     if (change.text !== '') await this.storage.writeValues('unsavedChanges', [[change.id, change]]);
@@ -70,16 +85,10 @@ export class UserSession {
     this.dispatch(rejectMutation(change));
   }
 
-  /** A failure leaves the stored cursors behind, so the next call or the next pull repairs it. */
   async saveCache(): Promise<void> {
     if (this.isClosed) return;
     const { snapshot, cursors } = this.getState().data;
-    try {
-      await writeCache(this.storage, this.storedCache, { snapshot, cursors });
-      this.storedCache = { snapshot, cursors };
-    } catch (error) {
-      console.warn('Writing the cache failed', error);
-    }
+    await this.cacheWriter.saveCache({ snapshot, cursors });
   }
 
   private async storeMutations(mutations: Mutation[]): Promise<void> {

@@ -3,8 +3,9 @@ import { selectExpiredSessionEmail } from '@/store/selectors/session';
 import { selectBlockedChange, selectIsOffline } from '@/store/selectors/sync';
 import { enqueueMutation, skipBlockedMutation } from '@/store/thunks/sync';
 import { buildActionItem, buildParticipant, buildReport } from '@/testing/factories';
-import { buildErrorResponse } from '@/testing/httpResponses';
+import { buildErrorResponse, rejectWithNetworkError } from '@/testing/httpResponses';
 import { createSyncedDevice } from '@/testing/StubApi';
+import type { TestDevice } from '@/testing/TestDevice';
 
 import type { MutationInput } from './mutations';
 
@@ -74,6 +75,70 @@ it('keeps an accepted mutation in storage until its effect is in the stored cach
   await device.launch();
 
   expect(selectActionItemById(device.state, item.id)?.status).toBe('in_progress');
+});
+
+describe('a long queue', () => {
+  const texts = Array.from({ length: 51 }, (_, index) => `Idea ${index}`);
+  const inputs = texts.map(buildIdeaInput);
+  const getIdeaTexts = ({ state }: TestDevice) =>
+    selectReportById(state, report.id)?.ideas.map(({ text }) => text);
+
+  it('is acknowledged after its first write and then after every 25', async () => {
+    const { device } = await createDevice();
+    const queueLengths = new Set<number>();
+    device.store.subscribe(() => queueLengths.add(device.state.data.mutations.length));
+
+    await device.enqueueMutations(...inputs);
+
+    expect([...queueLengths]).toEqual([51, 50, 25, 0]);
+  });
+
+  it('writes the cached report once per batch', async () => {
+    const { device } = await createDevice();
+    const multiSet = jest.spyOn(device.storage, 'multiSet');
+
+    await device.enqueueMutations(...inputs);
+
+    const writtenKeys = multiSet.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
+    expect(writtenKeys.filter((key) => key.includes('/reports/'))).toHaveLength(3);
+  });
+
+  it('keeps only the unsent mutations when the network fails within a batch', async () => {
+    const { api, device } = await createDevice();
+    api.handler = () => (api.queuedWrites.length > 10 ? rejectWithNetworkError() : undefined);
+
+    await device.enqueueMutations(...inputs);
+    await device.launch();
+
+    expect(device.state.data.mutations).toMatchObject(inputs.slice(10));
+    expect(getIdeaTexts(device)).toEqual(texts);
+  });
+
+  it('rolls back only the mutation that is rejected within a batch', async () => {
+    const { api, device } = await createDevice();
+    const rejection = buildErrorResponse(409, 'idea_limit_reached');
+    api.handler = ({ data }) => (String(data).includes('"Idea 10"') ? rejection : undefined);
+
+    await device.enqueueMutations(...inputs);
+
+    expect(api.queuedWrites).toHaveLength(51);
+    expect(getIdeaTexts(device)).toEqual(texts.filter((text) => text !== 'Idea 10'));
+  });
+
+  it('repeats a batch with the same keys after the process is killed within it', async () => {
+    const { api, device } = await createDevice();
+    api.handler = () => (api.queuedWrites.length > 10 ? new Promise(() => {}) : undefined);
+    await device.store.dispatch(enqueueMutation(...inputs));
+    await jest.advanceTimersByTimeAsync(0);
+    api.handler = null;
+
+    await device.launch();
+    await device.worker.pushQueue();
+
+    const keys = api.queuedWrites.map(({ headers }) => headers.get('Idempotency-Key'));
+    expect(keys.slice(11, 21)).toEqual(keys.slice(1, 11));
+    expect(getIdeaTexts(device)).toEqual(texts);
+  });
 });
 
 it.each([

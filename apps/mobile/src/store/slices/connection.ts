@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { acknowledgeMutation, rejectMutation, storePull } from './data';
+import { acknowledgeMutations, rejectMutation, storePull } from './data';
 import { endSession } from './session';
 
 interface ConnectionState {
@@ -28,7 +28,7 @@ export const connectionSlice = createSlice({
       .addCase(storePull, (state) => {
         state.isOffline = false;
       })
-      .addMatcher(isAnyOf(acknowledgeMutation, rejectMutation, endSession), () => initialState);
+      .addMatcher(isAnyOf(acknowledgeMutations, rejectMutation, endSession), () => initialState);
   },
 });
 

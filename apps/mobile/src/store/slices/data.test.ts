@@ -5,7 +5,7 @@ import type { MutationInput } from '@/sync/mutations';
 
 import { selectActionItems, selectReportById } from '../selectors/entities';
 import { enqueueMutation } from '../thunks/sync';
-import { acknowledgeMutation, storePull } from './data';
+import { acknowledgeMutations, storePull } from './data';
 
 const participant = buildParticipant();
 const report = buildReport({ participants: [participant], ideas: [buildIdea(), buildIdea()] });
@@ -54,7 +54,7 @@ it('keeps the identity of the other ideas, pending ones too, on acknowledgement'
   const mutation = store.getState().data.mutations[0]!;
   const idea = { ...ideas[2]!, position: 2 ** 24 };
 
-  store.dispatch(acknowledgeMutation({ mutation, result: { idea } }));
+  store.dispatch(acknowledgeMutations([{ mutation, result: { idea } }]));
 
   expect(getReplacedIds(ideas, getIdeas())).toEqual(['a']);
 });

@@ -18,10 +18,14 @@ export interface DataState extends Cache {
   view: UserData;
 }
 
+/** A mutation that the server accepted, with the entity that it returned. */
+export interface Acknowledgement {
+  mutation: Mutation;
+  result: ServerResult;
+}
+
 export const appendMutations = createAction<Mutation[]>('data/appendMutations');
-export const acknowledgeMutation = createAction<{ mutation: Mutation; result: ServerResult }>(
-  'data/acknowledgeMutation',
-);
+export const acknowledgeMutations = createAction<Acknowledgement[]>('data/acknowledgeMutations');
 export const rejectMutation = createAction<UnsavedChange>('data/rejectMutation');
 export const storeServerResult = createAction<ServerResult>('data/storeServerResult');
 export const storePull = createAction<Pull>('data/storePull');
@@ -35,16 +39,21 @@ function rebaseState(state: DataState, nextSnapshot: UserData, mutations: Mutati
   return { ...state, snapshot, mutations, view };
 }
 
+function applyAcknowledgement(snapshot: UserData, { mutation, result }: Acknowledgement): UserData {
+  return mergeServerResult(applyMutation(snapshot, mutation), result);
+}
+
 // A plain reducer: createSlice would make Immer traverse and freeze thousands of cached entities.
 export function reduceData(state = initialState, action: UnknownAction): DataState {
   if (appendMutations.match(action)) {
     const mutations = [...state.mutations, ...action.payload];
     return { ...state, mutations, view: action.payload.reduce(applyMutation, state.view) };
   }
-  if (acknowledgeMutation.match(action)) {
-    const { mutation, result } = action.payload;
-    const snapshot = mergeServerResult(applyMutation(state.snapshot, mutation), result);
-    return rebaseState(state, snapshot, removeById(state.mutations, mutation.id));
+  if (acknowledgeMutations.match(action)) {
+    const snapshot = action.payload.reduce(applyAcknowledgement, state.snapshot);
+    const acknowledgedIds = new Set(action.payload.map(({ mutation }) => mutation.id));
+    const mutations = state.mutations.filter(({ id }) => !acknowledgedIds.has(id));
+    return rebaseState(state, snapshot, mutations);
   }
   if (rejectMutation.match(action)) {
     return rebaseState(state, state.snapshot, removeById(state.mutations, action.payload.id));

@@ -6,6 +6,8 @@ import { EMPTY_USER_DATA, type Cursors, type UserData } from '../userData';
 import type { Collection, UserStorage } from './UserStorage';
 
 const DOCUMENT_NAMES = ['user', 'assignedItems', 'awards', 'quizAttempts'] as const;
+// The JavaScript thread handles touches and renders between two batches.
+const WRITE_BATCH_SIZE = 250;
 
 type Documents = Partial<Pick<UserData, (typeof DOCUMENT_NAMES)[number]> & Pick<Cache, 'cursors'>>;
 
@@ -46,7 +48,10 @@ async function writeChangedEntities(
   const previousById = indexById(previous);
   const changedEntities = next.filter((entity) => entity !== previousById.get(entity.id));
   try {
-    await storage.writeValues(collection, [...indexById(changedEntities)]);
+    for (let index = 0; index < changedEntities.length; index += WRITE_BATCH_SIZE) {
+      const batch = changedEntities.slice(index, index + WRITE_BATCH_SIZE);
+      await storage.writeValues(collection, [...indexById(batch)]);
+    }
   } catch (error) {
     // A partial write would keep the storage full, and then no mutation could be stored.
     const addedIds = changedEntities.map(({ id }) => id).filter((id) => !previousById.has(id));
