@@ -15,11 +15,12 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDragContext } from './DragContext';
+import { useDragContext, useDragState } from './DragContext';
 import { DragGap } from './DragGap';
 import { DragRow } from './DragRow';
 import { DragShift } from './DragShift';
 import type { LiftedRow } from './types';
+import { useDropState } from './useDropState';
 import { useListScroller } from './useListScroller';
 
 // Anchoring would scroll the list to follow a reordered first row.
@@ -31,7 +32,6 @@ type ManagedProp =
   | 'data'
   | 'renderItem'
   | 'keyExtractor'
-  | 'extraData'
   | 'ListFooterComponent'
   | 'ItemSeparatorComponent'
   | 'maintainVisibleContentPosition'
@@ -63,7 +63,8 @@ export function DragList<Item extends { id: string }>({
   onContentSizeChange,
   ...listProps
 }: DragListProps<Item>): ReactElement {
-  const { registry, activeDrag } = useDragContext();
+  const { registry } = useDragContext();
+  const { activeDrag, lastMoves } = useDragState();
   const viewRef = useRef<View>(null);
   const listRef = useRef<FlashListRef<Item>>(null);
   const { scroller, publishRows } = useListScroller(listRef);
@@ -99,16 +100,28 @@ export function DragList<Item extends { id: string }>({
     };
   }, [items, listId, publishRows, registry, renderRow, rowGap, rowRadius, scroller]);
 
+  // No row of a list that refuses the drop can move, so the drag leaves their props as they are.
+  const listDrag = useDropState(listId) === 'refused' ? null : activeDrag;
+  const source = listDrag?.layout.source;
+  const lastMove = lastMoves[listId];
+  // FlashList does not render a row again when only its index changes, but does for a new function.
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
-      <DragRow listId={listId} itemId={item.id} index={index} rowGap={rowGap}>
+      <DragRow
+        listId={listId}
+        itemId={item.id}
+        index={index}
+        source={source}
+        lastMove={lastMove}
+        isLifted={item.id === listDrag?.itemId}
+        rowGap={rowGap}
+      >
         {renderRow(item)}
       </DragRow>
     ),
-    [listId, renderRow, rowGap],
+    [lastMove, listDrag, listId, renderRow, rowGap, source],
   );
 
-  const source = activeDrag?.layout.source;
   const incomingRowHeight = source && source.listId !== listId ? source.height : 0;
 
   return (
@@ -122,8 +135,6 @@ export function DragList<Item extends { id: string }>({
         data={items}
         keyExtractor={getItemId}
         renderItem={renderItem}
-        // FlashList does not render a row again when only its index changes.
-        extraData={activeDrag}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onCommitLayoutEffect={activeDrag ? publishRows : undefined}
         onContentSizeChange={(width, height) => {
@@ -132,7 +143,7 @@ export function DragList<Item extends { id: string }>({
         }}
         ListFooterComponent={
           <View style={{ paddingBottom: incomingRowHeight }}>
-            <DragShift listId={listId} index={items.length}>
+            <DragShift listId={listId} index={items.length} source={source} lastMove={lastMove}>
               {footer}
             </DragShift>
           </View>

@@ -5,9 +5,9 @@ import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-
 import { shadows } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
-import { isSourceGap } from './geometry';
+import { getEndGap, isSourceGap } from './geometry';
 import { playDropHaptic, playRefusalHaptic } from './haptics';
-import type { ActiveDrag, Destination, DragValues, Drop } from './types';
+import type { ActiveDrag, Destination, DragValues, Drop, RowMove } from './types';
 import { useDragTracking } from './useDragTracking';
 import { useDropAnimation } from './useDropAnimation';
 
@@ -20,7 +20,8 @@ interface DragOverlayProps {
   drag: ActiveDrag;
   values: DragValues;
   onDrop: (drop: Drop) => Promise<boolean>;
-  onFinish: (changedListIds: string[]) => void;
+  /** `move` is null if the row returned to its source. */
+  onFinish: (move: RowMove | null) => void;
 }
 
 /** Returns null when `destination` leaves the row where it was. */
@@ -52,7 +53,10 @@ export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps
         playDropHaptic();
         const [, isAccepted] = await Promise.all([animateToDestination(destination), onDrop(drop)]);
         if (isAccepted) {
-          onFinish([drag.layout.source.listId, drop.toListId]);
+          onFinish({
+            source: drag.layout.source,
+            gap: destination.gap ?? getEndGap(drop.toListId),
+          });
           return;
         }
       } else if (drop) {
@@ -60,7 +64,7 @@ export function DragOverlay({ drag, values, onDrop, onFinish }: DragOverlayProps
         void onDrop(drop);
       }
       await returnToSource();
-      onFinish([]);
+      onFinish(null);
     },
     [drag, animateToDestination, onDrop, onFinish, returnToSource],
   );

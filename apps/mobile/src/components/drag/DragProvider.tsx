@@ -10,11 +10,11 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { DragContext } from './DragContext';
+import { DragContext, DragStateContext } from './DragContext';
 import { DragOverlay } from './DragOverlay';
 import { playLiftHaptic } from './haptics';
 import { measureDrag } from './measureDrag';
-import type { ActiveDrag, DragRegistry, Drop } from './types';
+import type { ActiveDrag, DragRegistry, Drop, RowMove } from './types';
 import { useDragGesture } from './useDragGesture';
 
 interface DragProviderProps {
@@ -44,13 +44,13 @@ export function DragProvider({
     pagers: new Set(),
   }));
   const [activeDrag, setActiveDrag] = useState<ActiveDrag | null>(null);
-  const [dropCounts, setDropCounts] = useState<Record<string, number>>({});
+  const [lastMoves, setLastMoves] = useState<Record<string, RowMove>>({});
 
-  const finishDrag = useCallback((changedListIds: string[]) => {
+  const finishDrag = useCallback((move: RowMove | null) => {
     setActiveDrag(null);
-    setDropCounts((counts) => ({
-      ...counts,
-      ...Object.fromEntries(changedListIds.map((id) => [id, (counts[id] ?? 0) + 1])),
+    setLastMoves((moves) => ({
+      ...moves,
+      ...(move && { [move.source.listId]: move, [move.gap.listId]: move }),
     }));
   }, []);
 
@@ -58,7 +58,7 @@ export function DragProvider({
     (listId: string, itemId: string) => {
       playLiftHaptic();
       void measureDrag({ containerRef, registry, listId, itemId, canDrop }).then((drag) =>
-        drag ? setActiveDrag(drag) : finishDrag([]),
+        drag ? setActiveDrag(drag) : finishDrag(null),
       );
     },
     [canDrop, finishDrag, registry],
@@ -66,29 +66,37 @@ export function DragProvider({
 
   const { values, panGesture, liftRow, isMouseDrag } = useDragGesture(startDrag);
 
-  // Every drag ends with a new `dropCounts`. Resetting before that commit, which shows the new
+  // Every drag ends with a new `lastMoves`. Resetting before that commit, which shows the new
   // order, would move the rows back for a frame.
   useEffect(() => {
     values.gap.set(null);
     values.hoveredTargetId.set(null);
     values.phase.set('idle');
-  }, [dropCounts, values]);
+  }, [lastMoves, values]);
 
   const context = useMemo(
-    () => ({ values, registry, panGesture, liftRow, isMouseDrag, activeDrag, dropCounts }),
-    [activeDrag, dropCounts, isMouseDrag, liftRow, panGesture, registry, values],
+    () => ({ values, registry, panGesture, liftRow, isMouseDrag }),
+    [isMouseDrag, liftRow, panGesture, registry, values],
   );
+  const state = useMemo(() => ({ activeDrag, lastMoves }), [activeDrag, lastMoves]);
 
   return (
     <DragContext value={context}>
-      <GestureDetector gesture={panGesture}>
-        <View ref={containerRef} collapsable={false} style={styles.container}>
-          {children}
-          {activeDrag && (
-            <DragOverlay drag={activeDrag} values={values} onDrop={onDrop} onFinish={finishDrag} />
-          )}
-        </View>
-      </GestureDetector>
+      <DragStateContext value={state}>
+        <GestureDetector gesture={panGesture}>
+          <View ref={containerRef} collapsable={false} style={styles.container}>
+            {children}
+            {activeDrag && (
+              <DragOverlay
+                drag={activeDrag}
+                values={values}
+                onDrop={onDrop}
+                onFinish={finishDrag}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </DragStateContext>
     </DragContext>
   );
 }

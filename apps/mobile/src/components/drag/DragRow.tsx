@@ -1,22 +1,21 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useDragContext } from './DragContext';
-import { DragShift } from './DragShift';
+import { DragShift, type DragShiftProps } from './DragShift';
 
 const LIFT_DELAY_MS = 300;
 
-interface DragRowProps {
-  listId: string;
+interface DragRowProps extends DragShiftProps {
   itemId: string;
-  index: number;
+  isLifted: boolean;
   rowGap: number;
-  children: ReactNode;
 }
 
-export function DragRow({ listId, itemId, index, rowGap, children }: DragRowProps): ReactElement {
-  const { panGesture, liftRow, isMouseDrag, activeDrag } = useDragContext();
+export function DragRow({ itemId, isLifted, rowGap, ...shiftProps }: DragRowProps): ReactElement {
+  const { listId, source } = shiftProps;
+  const { panGesture, liftRow, isMouseDrag } = useDragContext();
 
   const liftGesture = useMemo(
     () =>
@@ -36,15 +35,13 @@ export function DragRow({ listId, itemId, index, rowGap, children }: DragRowProp
     [isMouseDrag, itemId, liftRow, listId, panGesture],
   );
 
-  if (activeDrag?.itemId === itemId) {
-    return <View style={{ height: activeDrag.row.source.height }} />;
+  if (isLifted && source) {
+    return <View style={{ height: source.height }} />;
   }
   return (
     <GestureDetector gesture={liftGesture}>
       <View collapsable={false} style={{ paddingBottom: rowGap }}>
-        <DragShift listId={listId} index={index}>
-          {children}
-        </DragShift>
+        <DragShift {...shiftProps} />
       </View>
     </GestureDetector>
   );

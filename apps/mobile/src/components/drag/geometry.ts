@@ -89,6 +89,11 @@ export function getSourceGap({ listId, index, top }: SourceRow): Gap {
   return { listId, index, top };
 }
 
+/** A gap after the last row of `listId`, which closes the source row and moves no row of that list. */
+export function getEndGap(listId: string): Gap {
+  return { listId, index: Infinity, top: 0 };
+}
+
 export function isSourceGap(gap: Gap, source: SourceRow): boolean {
   'worklet';
   return (

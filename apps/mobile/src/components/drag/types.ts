@@ -11,6 +11,12 @@ export interface Drop {
   beforeId: string | null;
 }
 
+/** Where a dropped row came from, and the gap that it filled. */
+export interface RowMove {
+  source: SourceRow;
+  gap: Gap;
+}
+
 /** Only `idle` accepts a new lift. A drag returns to it once the drop animation has ended. */
 export type TouchPhase = 'idle' | 'held' | 'released' | 'cancelled';
 

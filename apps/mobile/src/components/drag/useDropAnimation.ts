@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { type Gap, getRevealingPageOffset, getSourceGap, type Point } from './geometry';
+import { type Gap, getEndGap, getRevealingPageOffset, getSourceGap, type Point } from './geometry';
 import type { ActiveDrag, Destination, DragValues } from './types';
 
 const DROP_SPRING = { duration: 220, dampingRatio: 0.85 };
@@ -85,8 +85,7 @@ export function useDropAnimation({ layout, row }: ActiveDrag, values: DragValues
       if (!rect) {
         return;
       }
-      // A gap after the last row of the target's list closes the source row and moves no other.
-      values.gap.set({ listId: targetId, index: Infinity, top: 0 });
+      values.gap.set(getEndGap(targetId));
       await animateTo(
         { x: rect.x + (rect.width - row.width) / 2, y: rect.y + (rect.height - row.height) / 2 },
         1,

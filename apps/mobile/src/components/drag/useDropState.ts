@@ -1,10 +1,10 @@
-import { useDragContext } from './DragContext';
+import { useDragState } from './DragContext';
 
 export type DropState = 'idle' | 'source' | 'allowed' | 'refused';
 
 /** Returns what the list `listId` is to the row being dragged. */
 export function useDropState(listId: string): DropState {
-  const layout = useDragContext().activeDrag?.layout;
+  const layout = useDragState().activeDrag?.layout;
   if (!layout) {
     return 'idle';
   }
