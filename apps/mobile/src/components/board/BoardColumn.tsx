@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref, useCallback, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { SyncRefreshControl } from '@/components/common/SyncRefreshControl';
 import { DragList } from '@/components/drag/DragList';
@@ -26,6 +27,14 @@ interface BoardColumnProps {
   onToggleOverdue: () => void;
   onAddItem: () => void;
   onDrop: (drop: CardDrop) => Promise<boolean>;
+}
+
+/** Any change to the board builds four new arrays, of which most hold the same items as before. */
+function arePropsEqual(
+  { items: previousItems, ...previousProps }: BoardColumnProps,
+  { items: nextItems, ...nextProps }: BoardColumnProps,
+): boolean {
+  return shallowEqual(previousProps, nextProps) && shallowEqual(previousItems, nextItems);
 }
 
 export const BoardColumn = memo(function BoardColumn({
@@ -113,7 +122,7 @@ export const BoardColumn = memo(function BoardColumn({
       />
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   column: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },

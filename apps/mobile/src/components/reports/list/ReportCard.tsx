@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
@@ -27,7 +28,10 @@ interface ReportCardProps
 
 export function ReportCard({ report, matchingIdeas, ...cardProps }: ReportCardProps): ReactElement {
   const { colors } = useTheme();
-  const actionItems = useAppSelector((state) => selectActionItemsByReportId(state, report.id));
+  const actionItems = useAppSelector(
+    (state) => selectActionItemsByReportId(state, report.id),
+    shallowEqual,
+  );
   const ideaCountText = formatCount(report.ideas.length, 'idea');
   const dateText = formatRecentCalendarDate(report.sessionDate);
   const avatarCount =
