@@ -1,7 +1,7 @@
 import { LIMITS } from '@/types/limits.generated';
 
 import { isValidEmail } from './fieldSchemas';
-import { createSearchMatcher } from './search';
+import { createSearchIndex } from './search';
 import { normalizeEmail, normalizeLine, normalizeText, truncateText } from './text';
 
 export const MAX_ASSIGNEE_COUNT = LIMITS.ActionItemCreate.assignees.maxItems;
@@ -87,11 +87,12 @@ export function isAssigneeTextComplete(previousText: string, text: string): bool
   return (addedLength > 0 && hasEndedAddress) || (addedLength > 1 && hasSeveralAddresses);
 }
 
+const assigneeIndex = createSearchIndex<Assignee>(({ email, name }) => `${name ?? ''} ${email}`);
+
 /** Returns the earlier assignees that match the typed text and are not entries already. */
 export function filterSuggestions(knownAssignees: Assignee[], list: AssigneeList): Assignee[] {
-  const isMatch = createSearchMatcher(list.text);
+  const isMatch = assigneeIndex.createMatcher(list.text);
   return knownAssignees.filter(
-    ({ email, name }) =>
-      !list.entries.some((entry) => entry.email === email) && isMatch(`${name ?? ''} ${email}`),
+    (assignee) => !list.entries.some(({ email }) => email === assignee.email) && isMatch(assignee),
   );
 }

@@ -1,6 +1,6 @@
 import type { ActionItem, ActionItemStatus } from '@/types/api';
 
-import { createSearchMatcher } from './search';
+import { createSearchIndex } from './search';
 
 export interface BoardFilter {
   reportId: string | null;
@@ -20,19 +20,21 @@ function getSearchableText(item: ActionItem): string {
   return [item.title, item.description, ...assignees].join(' ');
 }
 
+const itemIndex = createSearchIndex(getSearchableText);
+
 /** Groups the items that match `filter` by status, keeping their order. */
 export function buildBoardColumns(
   items: readonly ActionItem[],
   filter: BoardFilter,
   today: string,
 ): BoardColumns {
-  const matchesQuery = createSearchMatcher(filter.query);
+  const matchesQuery = itemIndex.createMatcher(filter.query);
   const columns: BoardColumns = { todo: [], in_progress: [], in_review: [], done: [] };
   for (const item of items) {
     const isMatch =
       (filter.reportId === null || item.reportId === filter.reportId) &&
       (!filter.isOverdueOnly || isItemOverdue(item, today)) &&
-      (filter.query === '' || matchesQuery(getSearchableText(item)));
+      (filter.query === '' || matchesQuery(item));
     if (isMatch) columns[item.status].push(item);
   }
   return columns;
