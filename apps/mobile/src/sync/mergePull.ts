@@ -19,7 +19,8 @@ export interface Pull {
   reports: Changes<Report>;
   actionItems: Changes<ActionItem>;
   account: AccountData | null;
-  cursors: Cursors;
+  /** Null while the rest of the first pull is still loading. */
+  cursors: Cursors | null;
   serverTimeMs: number;
 }
 

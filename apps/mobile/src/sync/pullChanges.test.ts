@@ -1,7 +1,9 @@
 import { selectActionItems, selectReports } from '@/store/selectors/entities';
+import { selectLoadStatus } from '@/store/selectors/sync';
 import { buildActionItem, buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 import { buildErrorResponse } from '@/testing/httpResponses';
-import { createSyncedDevice } from '@/testing/StubApi';
+import { createSyncedDevice, StubApi } from '@/testing/StubApi';
+import { TestDevice } from '@/testing/TestDevice';
 
 const getIds = (entities: { id: string }[]) => entities.map(({ id }) => id);
 
@@ -111,4 +113,39 @@ it('does not ask for assigned items while the address is unverified', async () =
   await device.worker.synchronize();
 
   expect(api.requests.map(({ url }) => url)).not.toContain('/action-items/assigned');
+});
+
+describe('the first pull', () => {
+  const report = buildReport();
+
+  /** Signs in to an API that answers `slowUrl` after a second, and fails on `failingUrl`. */
+  async function startFirstPull(slowUrl: string, failingUrl?: string) {
+    jest.useFakeTimers();
+    const api = Object.assign(new StubApi(), { reports: [report] });
+    api.handler = async ({ url }) => {
+      if (url === slowUrl) await new Promise((resolve) => setTimeout(resolve, 1_000));
+      return url === failingUrl ? buildErrorResponse(500, 'internal_error') : undefined;
+    };
+    const device = new TestDevice({ adapter: api.adapter });
+    await device.signIn({ email: api.user.email, password: 'password' });
+    void device.worker.synchronize();
+    await jest.advanceTimersByTimeAsync(0);
+    return device;
+  }
+
+  it('shows the reports while the board is still loading', async () => {
+    const device = await startFirstPull('/action-items');
+
+    expect(selectReports(device.state)).toEqual([report]);
+    expect(selectLoadStatus(device.state)).toBe('loading');
+  });
+
+  it('ignores reports that arrive after it has failed', async () => {
+    const device = await startFirstPull('/reports', '/action-items');
+
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(selectReports(device.state)).toEqual([]);
+    expect(selectLoadStatus(device.state)).toBe('failed');
+  });
 });

@@ -7,7 +7,7 @@ import { listQuizAttempts } from '@/services/quizAttempts';
 import { listReports } from '@/services/reports';
 import { getServerTimeMs } from '@/store/slices/clock';
 import { storePull } from '@/store/slices/data';
-import type { PullQuery, ReportPage } from '@/types/api';
+import type { PullQuery, Report, ReportPage } from '@/types/api';
 
 import type { AccountData, Changes } from './mergePull';
 import type { UserSession } from './UserSession';
@@ -46,16 +46,32 @@ async function fetchAccountData(client: HttpClient): Promise<AccountData> {
   return { user, awards, quizAttempts, assignedItems };
 }
 
-/** Fetches what changed on the server and stores all of it at once, or none of it. */
+function showFirstReports(session: UserSession, reports: Changes<Report>): void {
+  const actionItems = { entities: [], isComplete: false };
+  const serverTimeMs = getServerTimeMs(session.getState().clock);
+  session.dispatch(storePull({ reports, actionItems, account: null, cursors: null, serverTimeMs }));
+}
+
+/**
+ * Fetches what changed on the server and stores all of it at once, or none of it. Only the first
+ * pull shows its reports earlier, because the app opens on them and a large board takes many pages.
+ */
 export async function pullChanges(session: UserSession, scope: PullScope): Promise<void> {
   const { client } = session;
   const { data } = session.getState();
   const cursors = data.cursors ?? { reports: 0, actionItems: 0 };
-  const [reports, actionItems, account] = await Promise.all([
-    fetchChanges((query) => listReports(client, query), cursors.reports),
+  const reportRequest = fetchChanges((query) => listReports(client, query), cursors.reports);
+  const requests = Promise.all([
+    reportRequest,
     fetchChanges((query) => listActionItems(client, query), cursors.actionItems),
     scope === 'all' ? fetchAccountData(client) : null,
   ]);
+  if (data.cursors === null) {
+    // Another request's failure ends the pull without waiting for the reports.
+    await Promise.race([reportRequest, requests]);
+    showFirstReports(session, await reportRequest);
+  }
+  const [reports, actionItems, account] = await requests;
   // A queued write may already be committed. Its acknowledgement will apply it on top of this newer
   // data, so the cursors stay behind and the pull after it corrects the result.
   const nextCursors =
