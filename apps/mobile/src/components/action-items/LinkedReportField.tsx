@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
-import { RadioRow } from '@/components/forms/RadioRow';
+import { RadioList, type RadioOption } from '@/components/forms/RadioList';
 import { SelectField } from '@/components/forms/SelectField';
 import { formatCalendarDate } from '@/domain/dates';
 import { useAppSelector } from '@/store/hooks';
 import { selectReports } from '@/store/selectors/entities';
+import type { Report } from '@/types/api';
 
 const LABEL = 'Linked report';
 const NO_REPORT_LABEL = 'No report';
@@ -14,6 +14,10 @@ const NO_REPORT_LABEL = 'No report';
 interface LinkedReportFieldProps {
   reportId: string | null;
   onChange: (reportId: string | null) => void;
+}
+
+function buildOption({ id, title, sessionDate }: Report): RadioOption<string> {
+  return { value: id, title, detail: formatCalendarDate(sessionDate) };
 }
 
 export function LinkedReportField({ reportId, onChange }: LinkedReportFieldProps): ReactElement {
@@ -35,28 +39,21 @@ export function LinkedReportField({ reportId, onChange }: LinkedReportFieldProps
         placeholder={NO_REPORT_LABEL}
         onPress={() => setIsSheetVisible(true)}
       />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={LABEL}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <View role="radiogroup" aria-label={LABEL}>
-          <RadioRow
-            title={NO_REPORT_LABEL}
-            isSelected={linkedReport === undefined}
-            onPress={() => selectReport(null)}
-          />
-          {reports.map(({ id, title, sessionDate }) => (
-            <RadioRow
-              key={id}
-              title={title}
-              detail={formatCalendarDate(sessionDate)}
-              isSelected={id === reportId}
-              onPress={() => selectReport(id)}
+      {isSheetVisible && (
+        <BottomSheet
+          isVisible
+          title={LABEL}
+          onClose={() => setIsSheetVisible(false)}
+          list={
+            <RadioList
+              label={LABEL}
+              options={[{ value: null, title: NO_REPORT_LABEL }, ...reports.map(buildOption)]}
+              selectedValue={linkedReport?.id ?? null}
+              onSelect={selectReport}
             />
-          ))}
-        </View>
-      </BottomSheet>
+          }
+        />
+      )}
     </>
   );
 }

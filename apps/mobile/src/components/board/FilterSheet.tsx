@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { RadioRow } from '@/components/forms/RadioRow';
+import { RadioList } from '@/components/forms/RadioList';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import type { BoardFilter } from '@/domain/boardColumns';
 import { formatCount } from '@/domain/text';
@@ -25,8 +24,23 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const options = useAppSelector(selectReportFilterOptions);
+  const list = (
+    <RadioList
+      label="Report"
+      options={options.map(({ reportId, title, itemCount }) => ({
+        value: reportId,
+        title,
+        detail: formatCount(itemCount, 'item'),
+      }))}
+      selectedValue={filter.reportId}
+      onSelect={(reportId) => {
+        onSelectReport(reportId);
+        onClose();
+      }}
+    />
+  );
   return (
-    <BottomSheet isVisible title="Filter the board" onClose={onClose}>
+    <BottomSheet isVisible title="Filter the board" onClose={onClose} list={list}>
       <Card isPadded={false}>
         <SwitchRow
           title="Overdue only"
@@ -36,20 +50,6 @@ export function FilterSheet({
         />
       </Card>
       <SectionHeading title="Report" />
-      <View role="radiogroup" aria-label="Report">
-        {options.map(({ reportId, title, itemCount }) => (
-          <RadioRow
-            key={reportId ?? 'all'}
-            title={title}
-            detail={formatCount(itemCount, 'item')}
-            isSelected={reportId === filter.reportId}
-            onPress={() => {
-              onSelectReport(reportId);
-              onClose();
-            }}
-          />
-        ))}
-      </View>
     </BottomSheet>
   );
 }

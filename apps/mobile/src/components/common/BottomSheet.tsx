@@ -22,7 +22,9 @@ interface SheetPanelProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
-  children: ReactNode;
+  /** A virtualized list, which scrolls in place of the sheet. `children` stay above it. */
+  list?: ReactNode;
+  children?: ReactNode;
 }
 
 export function BottomSheet({
@@ -37,7 +39,7 @@ export function BottomSheet({
   );
 }
 
-function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
+function SheetPanel({ title, onClose, footer, list, children }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
@@ -85,13 +87,20 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        {list ? (
+          <>
+            {children ? <View style={[styles.content, styles.listHeader]}>{children}</View> : null}
+            {list}
+          </>
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -117,5 +126,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: SCREEN_PADDING, paddingTop: spacing.sm },
+  listHeader: { paddingBottom: spacing.md },
   footer: { gap: spacing.sm, padding: SCREEN_PADDING, paddingTop: spacing.xs },
 });
