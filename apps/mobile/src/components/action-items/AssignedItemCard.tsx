@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
@@ -18,10 +18,13 @@ import { Timeline } from './Timeline';
 
 interface AssignedItemCardProps {
   item: AssignedItem;
-  onFinishWork: () => void;
+  onFinishWork: (actionItemId: string) => void;
 }
 
-export function AssignedItemCard({ item, onFinishWork }: AssignedItemCardProps): ReactElement {
+export const AssignedItemCard = memo(function AssignedItemCard({
+  item,
+  onFinishWork,
+}: AssignedItemCardProps): ReactElement {
   const { title, description, status, dueDate, comments, assignorName } = item;
   return (
     <Card style={styles.card}>
@@ -58,7 +61,7 @@ export function AssignedItemCard({ item, onFinishWork }: AssignedItemCardProps):
             icon="flag-outline"
             label="Work finished"
             aria-label={`Work finished: ${title}`}
-            onPress={onFinishWork}
+            onPress={() => onFinishWork(item.id)}
           />
         ) : (
           <Notice
@@ -69,7 +72,7 @@ export function AssignedItemCard({ item, onFinishWork }: AssignedItemCardProps):
         ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },

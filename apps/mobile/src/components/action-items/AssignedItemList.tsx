@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -18,17 +18,21 @@ export function AssignedItemList({ email }: { email: string }): ReactElement {
   const sortedItems = useMemo(() => sortAssignedItems(items, finishedIds), [finishedIds, items]);
   const enqueueMutation = useEnqueueMutation();
 
-  function finishWork(actionItemId: string): void {
-    setFinishedIds(new Set(finishedIds).add(actionItemId));
-    void enqueueMutation({ type: 'assignedItem/finishWork', actionItemId });
-  }
+  const finishWork = useCallback(
+    (actionItemId: string) => {
+      setFinishedIds((ids) => new Set(ids).add(actionItemId));
+      void enqueueMutation({ type: 'assignedItem/finishWork', actionItemId });
+    },
+    [enqueueMutation],
+  );
 
   return (
     <FlatList
       data={sortedItems}
-      renderItem={({ item }) => (
-        <AssignedItemCard item={item} onFinishWork={() => finishWork(item.id)} />
-      )}
+      renderItem={({ item }) => <AssignedItemCard item={item} onFinishWork={finishWork} />}
+      // A screen holds about two cards. The defaults mount 10 at first and then 21 screens of them.
+      initialNumToRender={4}
+      windowSize={5}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListEmptyComponent={

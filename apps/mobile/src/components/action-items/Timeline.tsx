@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -8,6 +8,9 @@ import { Text } from '@/components/common/Text';
 import { formatTimestamp } from '@/domain/dates';
 import type { TimelineEvent, TimelineEventKind } from '@/domain/timeline';
 import { spacing } from '@/theme/layout';
+
+// The rows are not virtualized, because the timeline is part of a card that scrolls with its screen.
+const PAGE_SIZE = 30;
 
 const EVENT_ICONS: Record<TimelineEventKind, IconName> = {
   created: 'add',
@@ -27,19 +30,19 @@ interface TimelineProps {
 }
 
 export function Timeline({ events, collapsedCount }: TimelineProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleEvents = isExpanded ? events : events.slice(0, collapsedCount);
+  const [pageCount, setPageCount] = useState(0);
+  const visibleEvents = events.slice(0, collapsedCount + pageCount * PAGE_SIZE);
   const hiddenCount = events.length - visibleEvents.length;
   return (
     <View style={styles.timeline}>
       {visibleEvents.map((event) => (
-        <TimelineRow key={event.id} event={event} />
+        <TimelineRow key={event.id} {...event} />
       ))}
       {hiddenCount > 0 && (
         <Button
           variant="text"
-          label={`Show ${hiddenCount} earlier`}
-          onPress={() => setIsExpanded(true)}
+          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} earlier`}
+          onPress={() => setPageCount(pageCount + 1)}
           style={styles.expandButton}
         />
       )}
@@ -47,7 +50,7 @@ export function Timeline({ events, collapsedCount }: TimelineProps): ReactElemen
   );
 }
 
-function TimelineRow({ event }: { event: TimelineEvent }): ReactElement {
+const TimelineRow = memo(function TimelineRow(event: TimelineEvent): ReactElement {
   const { kind, at, text, statusLabel, authorName } = event;
   const isComment = kind === 'comment';
   return (
@@ -69,7 +72,7 @@ function TimelineRow({ event }: { event: TimelineEvent }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   timeline: { gap: spacing.md },
