@@ -23,7 +23,7 @@ const waitForFrame = (page: Page) => page.evaluate(() => new Promise(requestAnim
 
 /** A timer in the page fires after the app's own earlier timers, however slow the machine is. */
 const waitForPageTimer = (page: Page, delayMs: number) =>
-  page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), delayMs);
+  page.evaluate((ms) => new Promise<void>((resolve) => setTimeout(resolve, ms)), delayMs);
 
 /** Starts a touch on `source`. Playwright's own touch API can only tap, so this uses CDP. */
 export async function startTouch(page: Page, source: Target) {
