@@ -9,6 +9,7 @@ from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from teian.settings import DatabaseSettings
@@ -26,6 +27,7 @@ SESSION_OPTIONS = {
     # Releases an owner's lock when the worker that holds it loses its network or freezes.
     "idle_in_transaction_session_timeout": "60s",
 }
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = sessionmaker[Session]
 
@@ -75,10 +77,10 @@ def create_session_factory(engine: Engine) -> SessionFactory:
 
 @contextmanager
 def suppress_database_outage(action: str) -> Iterator[None]:
-    """For jobs that poll: the scheduler would log a traceback at every run during an outage."""
+    """Log one line instead of a traceback, for background work that is repeated later."""
     try:
         yield
-    except OperationalError as error:
+    except DATABASE_OUTAGE_ERRORS as error:
         logger.warning("Cannot %s: %s", action, error.args[0])
 
 

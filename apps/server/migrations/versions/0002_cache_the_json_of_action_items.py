@@ -13,6 +13,9 @@ def upgrade() -> None:
     op.add_column("action_items", sa.Column("cached_json_format", sa.BigInteger()))
     op.execute("ALTER TABLE action_items SET (toast_tuple_target = 4096)")
     op.create_index(
+        op.f("ix_action_items_cached_json_format"), "action_items", ["cached_json_format"]
+    )
+    op.create_index(
         op.f("ix_action_items_revision"),
         "action_items",
         ["revision"],

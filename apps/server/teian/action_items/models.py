@@ -101,7 +101,7 @@ class ActionItem(SyncedEntity):
     # Only json_cache.py reads and writes these.
     cached_json: Mapped[str | None] = mapped_column(deferred=True)
     cached_json_revision: Mapped[int | None] = mapped_column(BigInteger)
-    cached_json_format: Mapped[int | None] = mapped_column(BigInteger)
+    cached_json_format: Mapped[int | None] = mapped_column(BigInteger, index=True)
 
     owner: Mapped[User] = relationship()
     assignments: Mapped[list[Assignment]] = relationship(

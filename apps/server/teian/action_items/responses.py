@@ -14,7 +14,7 @@ from teian.sync import pulls
 from teian.sync.schemas import PullQuery
 from teian.sync.serialization import (
     build_json_response,
-    build_large_json_response,
+    build_list_response,
     fetch_json_rows,
     generate_json_array,
     select_json,
@@ -64,4 +64,4 @@ def build_assigned_items_response(request: Request, session: Session, email: str
     items = fetch_json_rows(
         session, SELECT_ASSIGNED_ITEMS, {"email": email}, ASSIGNED_ITEM_BATCH_SIZE
     )
-    return build_large_json_response(request, generate_json_array(items))
+    return build_list_response(request, generate_json_array(items))

@@ -8,9 +8,7 @@ from dataclasses import dataclass
 from time import sleep
 from uuid import UUID
 
-from sqlalchemy.exc import OperationalError
-
-from teian.database import SessionFactory
+from teian.database import DATABASE_OUTAGE_ERRORS, SessionFactory, suppress_database_outage
 from teian.emails.attempts import prepare_emails, record_results
 from teian.emails.messages import OutgoingEmail
 from teian.emails.smtp import send_email
@@ -31,6 +29,7 @@ class Delivery:
     session_factory: SessionFactory
     settings: Settings
     owner_id: UUID
+    # Shrinks as results are recorded. The dispatcher counts it toward its concurrency limit.
     pending_job_ids: list[UUID]
 
     def run(self) -> None:
@@ -54,7 +53,8 @@ class Delivery:
                 finished_sends = wait(job_ids_by_send, return_when=FIRST_COMPLETED).done
                 errors = {job_ids_by_send.pop(send): send.exception() for send in finished_sends}
                 log_failed_attempts(errors)
-                self.record_results_with_retries(errors)
+                with suppress_database_outage("record the results of email jobs"):
+                    self.record_results_with_retries(errors)
 
     def record_results_with_retries(self, errors: Mapping[UUID, BaseException | None]) -> None:
         """Wait out a database outage, because a message whose result is lost is sent again."""
@@ -63,7 +63,7 @@ class Delivery:
                 with self.session_factory.begin() as session:
                     record_results(begin_write(session, self.owner_id), self.settings, errors)
                 return
-            except OperationalError:
+            except DATABASE_OUTAGE_ERRORS:
                 if delay_seconds is None:
                     raise
                 sleep(delay_seconds)

@@ -6,6 +6,7 @@ One query returns an entity with all its children, and Python creates no object 
 from collections.abc import Iterable, Iterator, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from http import HTTPStatus
+from itertools import chain
 from typing import Any
 
 from fastapi import Request, Response
@@ -17,6 +18,7 @@ from teian.database import Base
 from teian.schemas import ApiSchema
 
 GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+LARGE_RESPONSE_BYTES = 64 * 1024
 # Bounds a worker's memory: the allocator keeps what each thread has used at its peak.
 LARGE_RESPONSE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="large-response")
 
@@ -87,3 +89,13 @@ def build_large_json_response(request: Request, json_chunks: Iterable[bytes]) ->
     if accepts_gzip:
         response.headers.update(GZIP_HEADERS)
     return response
+
+
+def build_list_response(request: Request, json_chunks: Iterator[bytes]) -> Response:
+    """Finish a small response in the request's thread, so that it waits for no large one."""
+    first_bytes = bytearray()
+    for chunk in json_chunks:
+        first_bytes += chunk
+        if len(first_bytes) >= LARGE_RESPONSE_BYTES:
+            return build_large_json_response(request, chain([bytes(first_bytes)], json_chunks))
+    return build_json_response(bytes(first_bytes))

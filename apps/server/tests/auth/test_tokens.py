@@ -11,7 +11,7 @@ from teian.clock import get_current_time
 from teian.rate_limits.models import RateLimitCounter
 from teian.rate_limits.service import delete_expired_counters
 from tests.auth.accounts import create_token_client, post_sign_in, post_sign_up
-from tests.factories import read_error
+from tests.factories import generate_id, read_error
 
 
 def advance_clock_days(day_count):
@@ -52,9 +52,14 @@ def test_token_expires_after_30_idle_days(account_client):
         assert read_error(account_client.get("/account")) == (401, "invalid_token")
 
 
-def test_request_restarts_the_idle_timeout(account_client):
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [("GET", "/account"), ("POST", f"/reports/{generate_id()}/restore")],
+    ids=["read", "write"],
+)
+def test_request_restarts_the_idle_timeout(account_client, method, path):
     with advance_clock_days(29):
-        account_client.get("/account")
+        account_client.request(method, path)
 
     with advance_clock_days(58):
         assert account_client.get("/account").status_code == 200

@@ -1,7 +1,9 @@
 import pytest
 from sqlalchemy import func, select
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from teian.emails import worker
+from teian.emails import delivery, worker
+from teian.emails.attempts import record_results
 from teian.emails.models import EmailJob
 from tests.concurrency import wait_until
 from tests.factories import create_action_item, get_action_item
@@ -60,3 +62,20 @@ def test_only_the_hanging_job_counts_toward_the_concurrency_limit(
     dispatcher.executor.shutdown()
 
     assert session.scalar(select(func.count()).where(EmailJob.attempts == 0)) == 1
+
+
+def test_result_is_recorded_after_the_result_of_another_job_was_lost(
+    client, session, smtp_server, dispatcher, monkeypatch
+):
+    def raise_pool_timeout(*_arguments):
+        raise PoolTimeoutError("the pool is exhausted")
+
+    monkeypatch.setattr(delivery, "RECORD_RETRY_DELAYS_SECONDS", ())
+    monkeypatch.setattr(delivery, "record_results", raise_pool_timeout)
+    start_delivery_with_one_hanging_job(client, smtp_server, dispatcher)
+    monkeypatch.setattr(delivery, "record_results", record_results)
+
+    smtp_server.hang_ended.set()
+    dispatcher.executor.shutdown()
+
+    assert sorted(session.scalars(select(EmailJob.attempts))) == [0, 1]

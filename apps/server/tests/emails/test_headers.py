@@ -43,8 +43,9 @@ def test_control_character_in_subject_becomes_a_space(separator):
     assert message["Subject"] == "Fix guard Bcc: x@example.com"
 
 
-def test_encoded_word_in_address_is_not_decoded():
-    address = "=?utf-8?q?=0Abcc=3A?=@example.com"
+@pytest.mark.parametrize("domain", ["example.com", f"{'x' * 60}.example.com"])
+def test_encoded_word_in_address_is_not_decoded(domain):
+    address = f"=?utf-8?q?=0Abcc=3A?=@{domain}"
 
     lines = serialize_with(recipient=address, reply_to=address).decode().split("\r\n")
 

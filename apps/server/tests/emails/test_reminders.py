@@ -129,6 +129,16 @@ def test_automatic_reminder_sets_last_reminder_at(client, run_reminder_job):
     assert get_action_item(client, item)["lastReminderAt"].startswith("2027-03-01T09:00")
 
 
+@pytest.mark.usefixtures("run_reminder_job")
+def test_automatic_reminder_changes_the_revision(client, session_factory, clock):
+    item = create_action_item(client, dueDate=DUE_DATE)
+    clock.move_to("2027-03-01T09:00:00+00:00")
+
+    enqueue_due_reminders(session_factory)
+
+    assert get_action_item(client, item)["revision"] > item["revision"]
+
+
 def test_automatic_reminder_skips_finished_and_deleted_items(client, run_reminder_job):
     create_action_item(client, status="done", dueDate=DUE_DATE)
     deleted_item = create_action_item(client, dueDate=DUE_DATE)

@@ -3,22 +3,37 @@ from time import sleep
 
 from fastapi import Request
 
-from teian.sync.serialization import build_large_json_response
+from teian.sync.serialization import LARGE_RESPONSE_BYTES, build_list_response
 from tests.concurrency import run_concurrently
 
+REQUEST = Request({"type": "http", "headers": []})
+LARGE_CHUNK = b"[".ljust(LARGE_RESPONSE_BYTES)
 
-def test_simultaneous_large_responses_are_built_in_two_threads():
-    request = Request({"type": "http", "headers": []})
-    thread_ids = set()
 
-    def generate_chunks(number):
-        thread_ids.add(get_ident())
+def build_response(first_chunk):
+    """Return the body, and the id of the thread that produced its last chunk."""
+    thread_ids = []
+
+    def generate_chunks():
+        yield first_chunk
         sleep(0.01)
-        yield b"%d" % number
+        thread_ids.append(get_ident())
+        yield b"]"
 
-    responses = run_concurrently(
-        lambda number: build_large_json_response(request, generate_chunks(number)), range(8)
-    )
+    return build_list_response(REQUEST, generate_chunks()).body, thread_ids[0]
 
-    assert [int(response.body) for response in responses] == list(range(8))
-    assert len(thread_ids) <= 2
+
+def test_small_response_is_built_in_the_calling_thread():
+    assert build_response(b"[") == (b"[]", get_ident())
+
+
+def test_large_response_is_complete():
+    body, _ = build_response(LARGE_CHUNK)
+
+    assert body == LARGE_CHUNK + b"]"
+
+
+def test_simultaneous_large_responses_share_two_threads():
+    results = run_concurrently(build_response, [LARGE_CHUNK] * 8)
+
+    assert len({thread_id for _, thread_id in results}) <= 2
