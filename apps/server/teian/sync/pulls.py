@@ -14,7 +14,7 @@ from teian.auth.models import User
 from teian.errors import ApiError, ErrorCode
 from teian.sync.models import SyncedEntity
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import build_list_response, fetch_json_rows
+from teian.sync.serialization import build_json_response, build_list_response, fetch_json_rows
 
 MAX_UUID = UUID(int=2**128 - 1)
 # A phone must download a page within the app's timeout, and one report can exceed 1 MB.
@@ -97,8 +97,11 @@ def build_page_response(
         **field_parameters,
     }
     batch_size = math.ceil(page_size / BATCHES_PER_PAGE)
-    # With batches, the rows beyond MAX_PAGE_BYTES are neither built nor held in memory. A write
-    # nearly always changes one entity, so a pull of a few revisions saves their round trips.
-    is_short = query.since_revision and user.latest_revision - query.since_revision <= batch_size
-    rows = fetch_json_rows(session, statement, parameters, None if is_short else batch_size)
+    # A write nearly always changes one entity, so the rows of a few revisions need no batches.
+    if query.since_revision and user.latest_revision - query.since_revision <= batch_size:
+        rows = fetch_json_rows(session, statement, parameters)
+        return build_json_response(b"".join(generate_page_json(user, rows, page_size)))
+
+    # With batches, the rows beyond MAX_PAGE_BYTES are neither built nor held in memory.
+    rows = fetch_json_rows(session, statement, parameters, batch_size)
     return build_list_response(request, generate_page_json(user, rows, page_size))

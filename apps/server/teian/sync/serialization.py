@@ -18,7 +18,7 @@ from teian.database import Base
 from teian.schemas import ApiSchema
 
 GZIP_HEADERS = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
-LARGE_RESPONSE_BYTES = 64 * 1024
+LARGE_RESPONSE_BYTES = 8 * 1024
 # Bounds a worker's memory: the allocator keeps what each thread has used at its peak.
 LARGE_RESPONSE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="large-response")
 
@@ -66,9 +66,9 @@ def fetch_json_rows(
     """Encode row by row: one emoji makes a str take 4 bytes per character.
 
     The session's own `scalars` would hold every row as a str at once. With `batch_size`, a
-    server-side cursor builds only the rows that are consumed.
+    server-side cursor builds only the rows that are consumed, in batches that grow to that size.
     """
-    options = {"yield_per": batch_size} if batch_size else {}
+    options = {"stream_results": True, "max_row_buffer": batch_size} if batch_size else {}
     with session.connection().scalars(statement, parameters, execution_options=options) as rows:
         yield from map(str.encode, rows)
 
