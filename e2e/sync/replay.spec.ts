@@ -117,6 +117,40 @@ test('a batch of dependent writes that is sent again after a crash applies once'
   expect(device.state.toast.current).toBeNull();
 });
 
+test('a batch that is sent again after a crash does not restore a deleted idea', async ({
+  backend,
+  account,
+}) => {
+  const { id: reportId, participants } = await createReport(account.api, {
+    participants: { Sara: 'Red' },
+  });
+  const [firstId, deletedId, movedId] = [randomUUID(), randomUUID(), randomUUID()];
+  const fields = { reportId, participantId: participants[0]!.id, sectionLabel: null };
+  const device = await createSignedInDevice(backend.apiUrl, account);
+  device.isOnline = false;
+  await device.enqueueMutations(
+    { type: 'idea/create', ideaId: firstId, text: 'First', ...fields },
+    { type: 'idea/create', ideaId: deletedId, text: 'Deleted', ...fields },
+    { type: 'idea/create', ideaId: movedId, text: 'Moved', ...fields },
+    { type: 'idea/update', reportId, ideaId: movedId, changes: { beforeId: firstId } },
+    { type: 'idea/delete', reportId, ideaId: deletedId },
+  );
+  device.isOnline = true;
+  // The first write is cached and removed. The server commits the other four, which stay queued.
+  device.storage.remainingWriteCount = 2;
+  await device.worker.pushQueue();
+  device.clearFaults();
+  await device.launch();
+  expect(device.state.data.mutations).toHaveLength(4);
+
+  await device.worker.synchronize();
+
+  const expectedIdeas = [{ text: 'Moved' }, { text: 'First' }];
+  expect((await getReport(account.api, reportId)).ideas).toMatchObject(expectedIdeas);
+  expect(device.state.data.view.reports).toMatchObject([{ ideas: expectedIdeas }]);
+  expect(device.state.unsavedChanges).toEqual([]);
+});
+
 test('an offline move applies although the assignee finished the work after it', async ({
   backend,
   account,

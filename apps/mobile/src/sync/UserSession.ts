@@ -68,7 +68,7 @@ export class UserSession {
     });
   }
 
-  /** Removes accepted mutations from the queue, and from storage once the cache has their effect. */
+  /** Removes accepted mutations from the queue, and from storage after the attempt to cache them. */
   async acknowledgeMutations(acknowledgements: Acknowledgement[]): Promise<void> {
     // A closed session cannot write the cache, so the next one sends these mutations again.
     if (acknowledgements.length === 0 || this.isClosed) return;
