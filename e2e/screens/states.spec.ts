@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { createActionItem } from '../../dev/api/actionItems';
 import { createReport } from '../../dev/api/reports';
@@ -8,6 +8,25 @@ import { getReportCard } from '../support/reports';
 import { expect, test } from './support/fixtures';
 import { createLocators } from './support/locators';
 import { createLongActionItem, LONG_REPORT } from './support/longContent';
+
+/** Leaves the GET requests to `urlPattern` pending. Returns a function that fails them from then on. */
+async function delayRequests(page: Page, urlPattern: string) {
+  const pendingRoutes: Route[] = [];
+  let isFailing = false;
+  // Without a timeout, a request stays pending for as long as the inspections take.
+  await page.addInitScript(
+    `Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })`,
+  );
+  await page.route(urlPattern, async (route) => {
+    if (route.request().method() !== 'GET') await route.continue();
+    else if (isFailing) await route.abort();
+    else pendingRoutes.push(route);
+  });
+  return async () => {
+    isFailing = true;
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+  };
+}
 
 test('empty', async ({ page, createAccount, inspectScreen }) => {
   const { getButton, getText } = createLocators(page);
@@ -31,17 +50,7 @@ test('empty', async ({ page, createAccount, inspectScreen }) => {
 test('loading and failed to load', async ({ page, account, backend, inspectScreen }) => {
   const { getButton } = createLocators(page);
   const tabNames = ['Reports', 'Board', 'Awards'] as const;
-  const pendingRoutes: Route[] = [];
-  let isFailing = false;
-  // Without a timeout, a request stays pending for as long as the inspections take.
-  await page.addInitScript(
-    `Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })`,
-  );
-  await page.route(`${backend.apiUrl}/**`, async (route) => {
-    if (route.request().method() !== 'GET') await route.continue();
-    else if (isFailing) await route.abort();
-    else pendingRoutes.push(route);
-  });
+  const failRequests = await delayRequests(page, `${backend.apiUrl}/**`);
   await signIn(page, account);
   for (const tabName of tabNames) {
     await openTab(page, tabName);
@@ -49,12 +58,33 @@ test('loading and failed to load', async ({ page, account, backend, inspectScree
     await inspectScreen(`${tabName.toLowerCase()}-loading`, skeleton);
   }
 
-  isFailing = true;
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await failRequests();
   for (const tabName of tabNames) {
     await openTab(page, tabName);
     await inspectScreen(`${tabName.toLowerCase()}-error`, getButton('Try again'));
   }
+});
+
+test('a report whose action items are loading or failed to load', async ({
+  page,
+  account,
+  api,
+  backend,
+  inspectScreen,
+}) => {
+  const { getButton, getText } = createLocators(page);
+  const { title } = await createReport(api, {
+    participants: { Sara: 'Red' },
+    ideas: [['Sara', 'Oil the rails']],
+  });
+  const failRequests = await delayRequests(page, `${backend.apiUrl}/action-items?*`);
+  await signIn(page, account);
+  await getReportCard(page, title).click();
+  await getButton('Preview').click();
+  await inspectScreen('report-view-items-loading', getText('Action items are still loading'));
+
+  await failRequests();
+  await inspectScreen('report-view-items-error', getText('Couldn’t load action items'));
 });
 
 test('offline, then refused changes', async ({ page, context, account, api, inspectScreen }) => {

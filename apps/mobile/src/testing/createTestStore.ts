@@ -17,6 +17,8 @@ export interface TestStoreOptions extends Partial<UserData> {
   /** Answers the store's requests. By default every request fails, as it does offline. */
   adapter?: AxiosAdapter;
   storage?: KeyValueStorage;
+  /** False leaves the first pull unfinished. */
+  isLoaded?: boolean;
 }
 
 /** Returns a real store whose worker is not started, so mutations stay in the queue. */
@@ -24,6 +26,7 @@ export function createTestStore({
   adapter = rejectWithNetworkError,
   storage = new MemoryStorage(),
   user = buildUser(),
+  isLoaded = true,
   ...lists
 }: TestStoreOptions = {}): AppStore {
   const client = createHttpClient('http://localhost');
@@ -33,7 +36,7 @@ export function createTestStore({
   if (user) {
     const actionItems = sortByPosition(lists.actionItems ?? []);
     const snapshot = { ...EMPTY_USER_DATA, ...lists, actionItems, user };
-    const cache = { snapshot, cursors: { reports: 1, actionItems: 1 } };
+    const cache = { snapshot, cursors: isLoaded ? { reports: 1, actionItems: 1 } : null };
     const storedState = { cache, mutations: [], unsavedChanges: [], drafts: {} };
     store.dispatch(openSession('token', user, storedState));
   }

@@ -9,6 +9,7 @@ import type { BoardFilter } from '@/domain/boardColumns';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/store/hooks';
 import { selectReportFilterOptions } from '@/store/selectors/board';
+import { selectLoadStatus } from '@/store/selectors/sync';
 
 interface FilterSheetProps {
   filter: BoardFilter;
@@ -24,13 +25,14 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const options = useAppSelector(selectReportFilterOptions);
+  const isLoaded = useAppSelector(selectLoadStatus) === 'loaded';
   const list = (
     <RadioList
       label="Report"
       options={options.map(({ reportId, title, itemCount }) => ({
         value: reportId,
         title,
-        detail: formatCount(itemCount, 'item'),
+        detail: isLoaded ? formatCount(itemCount, 'item') : undefined,
       }))}
       selectedValue={filter.reportId}
       onSelect={(reportId) => {

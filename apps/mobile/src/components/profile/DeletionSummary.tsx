@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { formatCount } from '@/domain/text';
 import { useAppSelector } from '@/store/hooks';
 import { selectActionItems, selectReports } from '@/store/selectors/entities';
+import { selectLoadStatus } from '@/store/selectors/sync';
 import { radii, spacing } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
@@ -13,9 +14,16 @@ export function DeletionSummary(): ReactElement {
   const { colors } = useTheme();
   const reportCount = useAppSelector((state) => selectReports(state).length);
   const actionItemCount = useAppSelector((state) => selectActionItems(state).length);
+  const isLoaded = useAppSelector(selectLoadStatus) === 'loaded';
   const rows: { icon: IconName; text: string }[] = [
-    { icon: 'bulb-outline', text: formatCount(reportCount, 'report') },
-    { icon: 'albums-outline', text: formatCount(actionItemCount, 'action item') },
+    {
+      icon: 'bulb-outline',
+      text: isLoaded ? formatCount(reportCount, 'report') : 'All your reports',
+    },
+    {
+      icon: 'albums-outline',
+      text: isLoaded ? formatCount(actionItemCount, 'action item') : 'All your action items',
+    },
     { icon: 'trophy-outline', text: 'Your awards and quiz results' },
     { icon: 'link-outline', text: 'Every link you’ve shared' },
   ];

@@ -129,3 +129,14 @@ describe('accessibility actions', () => {
     expect(screen.getByLabelText('What needs to change?')).toHaveDisplayValue('Bin 14');
   });
 });
+
+it.each([
+  ['counts the items once they have loaded', true, 'All reports, 0 items'],
+  ['shows no count before the items have loaded', false, 'All reports'],
+])('the report filter %s', async (_, isLoaded, expectedName) => {
+  await renderBoard({ isLoaded });
+
+  await pressButton('Filter: All reports');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName(expectedName);
+});

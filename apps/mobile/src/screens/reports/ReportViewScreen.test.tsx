@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { DeviceServices } from '@/device/DeviceServices';
+import { recordConnectionFailure } from '@/store/slices/connection';
 import { createTestStore } from '@/testing/createTestStore';
 import { buildActionItem, buildIdea, buildParticipant, buildReport } from '@/testing/factories';
 import { renderScreen } from '@/testing/renderWithProviders';
@@ -83,5 +84,28 @@ describe('ReportViewScreen', () => {
     renderView({ createPdf: jest.fn().mockRejectedValue(new Error('ENOSPC')) });
     await pressButton('Export PDF');
     expect(screen.getByText('The PDF couldn’t be exported. Try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('ReportViewScreen before the first pull has the action items', () => {
+  function renderPartialView() {
+    const store = createTestStore({ reports: [report], isLoaded: false });
+    return renderScreen('ReportView', ReportViewScreen, { store, params: { reportId: report.id } });
+  }
+
+  it('says that they are loading, and exports no PDF without them', () => {
+    renderPartialView();
+
+    expect(screen.getByText('Action items are still loading.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+  });
+
+  it('warns that they may be missing, and allows the export, once that pull has failed', () => {
+    const { store } = renderPartialView();
+
+    act(() => void store.dispatch(recordConnectionFailure()));
+
+    expect(screen.getByText(/^Couldn’t load action items/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
   });
 });

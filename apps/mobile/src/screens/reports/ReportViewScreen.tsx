@@ -17,12 +17,14 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectReportById } from '@/store/selectors/entities';
 import { selectActionItemsByReportId } from '@/store/selectors/reports';
+import { selectLoadStatus } from '@/store/selectors/sync';
 import type { Report } from '@/types/api';
 
 function ReportView({ report }: { report: Report }): ReactElement {
   const reportId = report.id;
   const navigation = useNavigation();
   const actionItems = useAppSelector((state) => selectActionItemsByReportId(state, reportId));
+  const loadStatus = useAppSelector(selectLoadStatus);
   const [grouping, setGrouping] = useState<IdeaGrouping>('order');
   const [isLinkSheetVisible, setIsLinkSheetVisible] = useState(false);
   const isCompactWidth = useIsCompactWidth();
@@ -61,6 +63,7 @@ function ReportView({ report }: { report: Report }): ReactElement {
         label="Export PDF"
         icon={isCompactWidth ? undefined : 'share-outline'}
         isLoading={isExporting}
+        isDisabled={loadStatus === 'loading'}
         onPress={() => void exportPdf()}
         style={styles.button}
       />

@@ -11,6 +11,7 @@ import { SCREEN_PADDING, spacing } from '@/theme/layout';
 import type { ActionItem, Report } from '@/types/api';
 
 import { IdeaCard } from '../IdeaCard';
+import { ActionItemLoadNotice } from './ActionItemLoadNotice';
 import { IdeaActionButton } from './IdeaActionButton';
 import { LinkedActionItemRow } from './LinkedActionItemRow';
 import { ReportSummary } from './ReportSummary';
@@ -92,6 +93,7 @@ export function ReportContents({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
+          <ActionItemLoadNotice />
           <ReportSummary report={report} actionItems={actionItems} />
           {ideaRows.length === 0 ? (
             <Notice
