@@ -2,6 +2,7 @@ import normalizationTable from '../../../../test-cases/text-normalization.json';
 import {
   countCharacters,
   getAssigneeName,
+  getFirstName,
   getInitials,
   normalizeEmail,
   normalizeLine,
@@ -36,6 +37,19 @@ it('truncates without splitting an emoji', () => {
 
 it('falls back to the local part for an assignee without a name', () => {
   expect(getAssigneeName({ name: null, email: 'line.lead@example.com' })).toBe('line.lead');
+});
+
+describe('getFirstName', () => {
+  it.each([
+    ['Sara Novak', 'Sara'],
+    ['Drew', 'Drew'],
+    ['Dr. Chen', 'Dr. Chen'],
+    ['mrs Okafor', 'mrs Okafor'],
+    ['J. Smith', 'J. Smith'],
+    ['Novak, Sara', 'Novak'],
+  ])('shortens %s to %s', (name, expectedName) => {
+    expect(getFirstName(name)).toBe(expectedName);
+  });
 });
 
 describe('getInitials', () => {

@@ -49,8 +49,10 @@ export function getAssigneeName(assignee: { name?: string | null; email: string 
   return assignee.name || assignee.email.slice(0, assignee.email.lastIndexOf('@'));
 }
 
+/** Returns the first word of `name`, or two words when the first is a title or an initial. */
 export function getFirstName(name: string): string {
-  return name.split(' ', 1).join('');
+  const wordCount = /^(\S+\.|dr|mr|mrs|ms|miss|mx|prof) /i.test(name) ? 2 : 1;
+  return name.split(' ', wordCount).join(' ').replace(/,$/, '');
 }
 
 /** Returns the first letters of the first and last word of `name`, in upper case. */
