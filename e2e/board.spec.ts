@@ -111,6 +111,24 @@ test('reordering a filtered column keeps the order of the hidden cards', async (
   await expect.poll(() => getServerTitles(api)).toEqual(['A2', 'A1', 'B1', 'B2']);
 });
 
+test('the filter scrolls to the last of 150 reports', async ({ page, account, api }) => {
+  const oldestReport = await createReport(api, { title: 'Oldest', sessionDate: '2020-01-01' });
+  await createActionItem(api, { title: TITLE, reportId: oldestReport.id });
+  await Promise.all(Array.from({ length: 149 }, () => createReport(api)));
+  await openBoard(page, account);
+  await page.getByRole('button', { name: 'Filter: All reports' }).tap();
+  await page.getByRole('radiogroup').hover();
+
+  const lastRow = page.getByRole('radio', { name: 'Oldest' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(lastRow).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await lastRow.tap();
+
+  await expect(page.getByRole('button', { name: 'Filter: Oldest' })).toBeVisible();
+});
+
 test('holding a card at the edge scrolls to an empty off-screen column', async ({
   page,
   account,

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { InteractionManager } from 'react-native';
 
 import { App } from '@/App';
 import type { DeviceServices } from '@/device/DeviceServices';
@@ -22,6 +23,9 @@ const deviceServices: DeviceServices = {
   shareLink,
   setColorScheme,
 };
+
+// Without a deadline, a FlatList adds rows only in idle callbacks, which Chromium can withhold.
+InteractionManager.setDeadline(16);
 
 function PreviewApp(): ReactElement {
   return <App apiUrl={previewSettings.apiUrl} deviceServices={deviceServices} />;
