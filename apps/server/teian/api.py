@@ -32,14 +32,15 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     register_error_handlers(app)
+    # Routes are tried in order, so the most frequent calls come first.
     app.include_router(health.router)
-    app.include_router(auth_router)
-    app.include_router(account_router)
-    app.include_router(reports_router)
-    app.include_router(report_children_router)
     # Precedes action_items_router, whose /{action_item_id} would match /assigned.
     app.include_router(assignee_router)
     app.include_router(action_items_router)
+    app.include_router(reports_router)
+    app.include_router(report_children_router)
+    app.include_router(auth_router)
+    app.include_router(account_router)
     app.include_router(emails_router)
     app.include_router(links_router)
     app.include_router(quiz_router)

@@ -6,7 +6,7 @@ from teian.auth import account_service, schemas
 from teian.auth.dependencies import ClientAddress, CurrentAuthSession, CurrentUser
 from teian.database import AppSessionFactory, DatabaseSession
 from teian.settings import AppSettings
-from teian.sync.dependencies import OwnerWrite
+from teian.sync.dependencies import OwnerTransaction
 
 router = APIRouter(prefix="/account", tags=["account"])
 
@@ -17,9 +17,9 @@ async def get_account(user: CurrentUser) -> schemas.User:
 
 
 @router.patch("")
-def update_account(body: schemas.UserUpdate, user: CurrentUser, write: OwnerWrite) -> schemas.User:
-    account_service.update_account(write, user, body)
-    return schemas.User.model_validate(user)
+def update_account(body: schemas.UserUpdate, transaction: OwnerTransaction) -> schemas.User:
+    with transaction as write:
+        return schemas.User.model_validate(account_service.update_account(write, body))
 
 
 @router.post("/password", status_code=HTTPStatus.NO_CONTENT)

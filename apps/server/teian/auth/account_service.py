@@ -20,14 +20,14 @@ class WrongPasswordError(ApiError):
         )
 
 
-def update_account(write: Write, user: User, body: schemas.UserUpdate) -> None:
-    # `user` was loaded before the lock was taken.
-    write.session.refresh(user)
-    if write.is_replay:
-        return
-    record_edit(user, body.updated_at)
-    for name, value in body.model_dump(by_alias=False, exclude_none=True).items():
-        setattr(user, name, value)
+def update_account(write: Write, body: schemas.UserUpdate) -> User:
+    # Authentication loaded the user before the lock was taken.
+    user = write.session.get_one(User, write.owner_id, populate_existing=True)
+    if not write.is_replay:
+        record_edit(user, body.updated_at)
+        for name, value in body.model_dump(by_alias=False, exclude_none=True).items():
+            setattr(user, name, value)
+    return user
 
 
 def confirm_password(

@@ -7,18 +7,17 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from teian.auth import sessions
 from teian.auth.models import AuthSession, User
 from teian.database import AppSessionFactory, DatabaseSession
-from teian.settings import AppSettings
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
 async def get_auth_session_id(
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    settings: AppSettings,
 ) -> UUID:
     if credentials is None:
         raise sessions.InvalidTokenError
-    return sessions.decode_session_token(settings, credentials.credentials)
+    return sessions.decode_session_token(request.app.state.settings, credentials.credentials)
 
 
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]

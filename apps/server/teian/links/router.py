@@ -11,7 +11,7 @@ from teian.reports.models import Report
 from teian.reports.responses import build_report_response
 from teian.reports.service import get_report
 from teian.settings import AppSettings, Settings
-from teian.sync.dependencies import OwnerWrite
+from teian.sync.dependencies import OwnerTransaction
 from teian.sync.writes import Write
 
 router = APIRouter(prefix="/reports/{report_id}", tags=["links"])
@@ -28,22 +28,34 @@ def apply_link_change(
 
 
 @router.put("/share-link", response_model=schemas.Report)
-def create_share_link(report_id: UUID, write: OwnerWrite, settings: AppSettings) -> Response:
+def create_share_link(
+    report_id: UUID, transaction: OwnerTransaction, settings: AppSettings
+) -> Response:
     """Publish the report as a read-only page. An existing link is kept."""
-    return apply_link_change(write, settings, report_id, service.open_share_link)
+    with transaction as write:
+        return apply_link_change(write, settings, report_id, service.open_share_link)
 
 
 @router.delete("/share-link", response_model=schemas.Report)
-def revoke_share_link(report_id: UUID, write: OwnerWrite, settings: AppSettings) -> Response:
-    return apply_link_change(write, settings, report_id, service.close_share_link)
+def revoke_share_link(
+    report_id: UUID, transaction: OwnerTransaction, settings: AppSettings
+) -> Response:
+    with transaction as write:
+        return apply_link_change(write, settings, report_id, service.close_share_link)
 
 
 @router.put("/contribution-link", response_model=schemas.Report)
-def create_contribution_link(report_id: UUID, write: OwnerWrite, settings: AppSettings) -> Response:
+def create_contribution_link(
+    report_id: UUID, transaction: OwnerTransaction, settings: AppSettings
+) -> Response:
     """Accept ideas from a public page for 24 hours. A link that is still open is kept."""
-    return apply_link_change(write, settings, report_id, service.open_contribution_link)
+    with transaction as write:
+        return apply_link_change(write, settings, report_id, service.open_contribution_link)
 
 
 @router.delete("/contribution-link", response_model=schemas.Report)
-def revoke_contribution_link(report_id: UUID, write: OwnerWrite, settings: AppSettings) -> Response:
-    return apply_link_change(write, settings, report_id, service.close_contribution_link)
+def revoke_contribution_link(
+    report_id: UUID, transaction: OwnerTransaction, settings: AppSettings
+) -> Response:
+    with transaction as write:
+        return apply_link_change(write, settings, report_id, service.close_contribution_link)

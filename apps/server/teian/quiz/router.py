@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from teian.auth.dependencies import CurrentUser
 from teian.database import DatabaseSession
 from teian.quiz import schemas, service
-from teian.sync.dependencies import OwnerWrite
+from teian.sync.dependencies import OwnerTransaction
 
 router = APIRouter(prefix="/quiz-attempts", tags=["quiz"])
 
@@ -17,5 +17,8 @@ def list_quiz_attempts(session: DatabaseSession, user: CurrentUser) -> list[sche
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
-def create_quiz_attempt(body: schemas.QuizAttemptCreate, write: OwnerWrite) -> schemas.QuizAttempt:
-    return schemas.QuizAttempt.model_validate(service.create_quiz_attempt(write, body))
+def create_quiz_attempt(
+    body: schemas.QuizAttemptCreate, transaction: OwnerTransaction
+) -> schemas.QuizAttempt:
+    with transaction as write:
+        return schemas.QuizAttempt.model_validate(service.create_quiz_attempt(write, body))

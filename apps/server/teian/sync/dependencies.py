@@ -1,11 +1,17 @@
+from collections.abc import AsyncIterator, Iterator
+from contextlib import AbstractContextManager, contextmanager
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends, Header, Query
+from fastapi import Depends, Header, Query, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.exceptions import RequestValidationError
 
 from teian.auth.dependencies import AuthSessionId, get_current_auth_session
+from teian.auth.sessions import get_active_auth_session
 from teian.clock import get_current_time
-from teian.database import AppSessionFactory, DatabaseSession
+from teian.database import SessionFactory
 from teian.sync.schemas import EditTime, PullQuery, QueuedWrite
 from teian.sync.writes import Write, begin_write
 
@@ -21,15 +27,37 @@ IdempotencyKeyHeader = Annotated[
 ]
 
 
-def begin_owner_write(
-    auth_session_id: AuthSessionId,
-    session: DatabaseSession,
-    session_factory: AppSessionFactory,
-    idempotency_key: IdempotencyKeyHeader = None,
-) -> Write:
-    """Authenticate here: as a dependency of its own, that would cost a second thread switch."""
-    auth_session = get_current_auth_session(auth_session_id, session, session_factory)
-    return begin_write(session, auth_session.user_id, idempotency_key)
+@contextmanager
+def run_owner_transaction(
+    session_factory: SessionFactory, auth_session_id: UUID, idempotency_key: str | None
+) -> Iterator[Write]:
+    """Authenticate and lock the user, then commit on return or roll back on an exception."""
+    with session_factory.begin() as session:
+        auth_session = get_current_auth_session(auth_session_id, session, session_factory)
+        yield begin_write(session, auth_session.user_id, idempotency_key)
+
+
+def check_auth_session(session_factory: SessionFactory, auth_session_id: UUID) -> None:
+    with session_factory() as session:
+        get_active_auth_session(session, auth_session_id)
+
+
+async def prepare_owner_transaction(
+    request: Request, auth_session_id: AuthSessionId, idempotency_key: IdempotencyKeyHeader = None
+) -> AsyncIterator[AbstractContextManager[Write]]:
+    """The endpoint enters the transaction, so that all of it runs in one thread.
+
+    A dependency that began and committed it would add three thread switches to every write. An
+    endpoint must not also depend on DatabaseSession, which would take a second semaphore slot.
+    """
+    state = request.app.state
+    async with state.session_semaphore:
+        try:
+            yield run_owner_transaction(state.session_factory, auth_session_id, idempotency_key)
+        except RequestValidationError:
+            # A revoked token answers 401 whatever the body is.
+            await run_in_threadpool(check_auth_session, state.session_factory, auth_session_id)
+            raise
 
 
 async def get_body_edit_time(body: QueuedWrite | None = None) -> datetime:
@@ -42,7 +70,9 @@ async def get_query_edit_time(
     return updated_at or get_current_time()
 
 
-OwnerWrite = Annotated[Write, Depends(begin_owner_write)]
+OwnerTransaction = Annotated[
+    AbstractContextManager[Write], Depends(prepare_owner_transaction, scope="function")
+]
 PullParameters = Annotated[PullQuery, Query()]
 # For calls whose only input is updatedAt. A DELETE has no body, so it uses the query string.
 BodyEditTime = Annotated[datetime, Depends(get_body_edit_time)]

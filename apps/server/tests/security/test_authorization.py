@@ -65,6 +65,16 @@ def test_openapi_marks_exactly_the_private_operations_as_secured():
 
 
 @pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=str)
+def test_private_operation_returns_401_after_sign_out_whatever_the_body(client, operation):
+    path = operation.path.format(**{name: generate_id() for name in operation.path_names})
+    client.post("/auth/logout")
+
+    response = client.request(operation.method, path, json={})
+
+    assert read_error(response) == (401, "invalid_token")
+
+
+@pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=str)
 def test_private_operation_returns_401_without_a_token(anonymous_client, operation):
     path = operation.path.format(**{name: generate_id() for name in operation.path_names})
 
