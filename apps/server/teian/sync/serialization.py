@@ -93,9 +93,11 @@ def build_large_json_response(request: Request, json_chunks: Iterable[bytes]) ->
 
 def build_list_response(request: Request, json_chunks: Iterator[bytes]) -> Response:
     """Finish a small response in the request's thread, so that it waits for no large one."""
-    first_bytes = bytearray()
+    first_chunks = []
+    byte_count = 0
     for chunk in json_chunks:
-        first_bytes += chunk
-        if len(first_bytes) >= LARGE_RESPONSE_BYTES:
-            return build_large_json_response(request, chain([bytes(first_bytes)], json_chunks))
-    return build_json_response(bytes(first_bytes))
+        first_chunks.append(chunk)
+        byte_count += len(chunk)
+        if byte_count >= LARGE_RESPONSE_BYTES:
+            return build_large_json_response(request, chain(first_chunks, json_chunks))
+    return build_json_response(b"".join(first_chunks))
