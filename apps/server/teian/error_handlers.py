@@ -4,11 +4,10 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.types import HTTPExceptionHandler
 
+from teian.database import DATABASE_OUTAGE_ERRORS
 from teian.errors import ApiError, ErrorCode
 from teian.schemas import ApiSchema
 
@@ -44,7 +43,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
         case HTTPException():
             code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.VALIDATION_FAILED)
             return ApiError(error.status_code, code, error.detail, error.headers)
-        case OperationalError() | PoolTimeoutError():
+        case _ if isinstance(error, DATABASE_OUTAGE_ERRORS):
             logger.warning("Database unavailable: %s", error.args[0])
             return ApiError(
                 HTTPStatus.SERVICE_UNAVAILABLE,
@@ -71,8 +70,7 @@ def register_error_handlers(app: FastAPI, handler: HTTPExceptionHandler = handle
         ApiError,
         RequestValidationError,
         HTTPException,
-        OperationalError,
-        PoolTimeoutError,
+        *DATABASE_OUTAGE_ERRORS,
         Exception,
     ):
         app.add_exception_handler(error_class, handler)

@@ -55,7 +55,7 @@ async def prepare_owner_transaction(
         try:
             yield run_owner_transaction(state.session_factory, auth_session_id, idempotency_key)
         except RequestValidationError:
-            # A revoked token answers 401 whatever the body is.
+            # A revoked token takes precedence over invalid fields.
             await run_in_threadpool(check_auth_session, state.session_factory, auth_session_id)
             raise
 

@@ -65,7 +65,7 @@ def test_openapi_marks_exactly_the_private_operations_as_secured():
 
 
 @pytest.mark.parametrize("operation", PRIVATE_OPERATIONS, ids=str)
-def test_private_operation_returns_401_after_sign_out_whatever_the_body(client, operation):
+def test_private_operation_returns_401_after_sign_out_despite_missing_fields(client, operation):
     path = operation.path.format(**{name: generate_id() for name in operation.path_names})
     client.post("/auth/logout")
 
