@@ -11,14 +11,9 @@ from teian.action_items.models import ActionItem, ActionItemStatus
 from teian.auth.models import User
 from teian.errors import NotFoundError
 from teian.sync import pulls
+from teian.sync.responses import build_json_response, build_list_response, generate_json_array
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import (
-    build_json_response,
-    build_list_response,
-    fetch_json_rows,
-    generate_json_array,
-    select_json,
-)
+from teian.sync.serialization import fetch_json_rows, select_json
 
 PAGE_SIZE = 500
 MAX_ASSIGNED_ITEMS = 500

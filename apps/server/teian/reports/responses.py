@@ -12,14 +12,9 @@ from teian.reports import schemas
 from teian.reports.models import Idea, Participant, Report
 from teian.settings import Settings
 from teian.sync import pulls
+from teian.sync.responses import build_json_response
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import (
-    build_json_column,
-    build_json_response,
-    nest_rows,
-    select_fields,
-    select_json,
-)
+from teian.sync.serialization import build_json_column, nest_rows, select_fields, select_json
 from teian.sync.writes import Write
 
 PAGE_SIZE = 20

@@ -13,8 +13,9 @@ from sqlalchemy.orm import Session
 from teian.auth.models import User
 from teian.errors import ApiError, ErrorCode
 from teian.sync.models import SyncedEntity
+from teian.sync.responses import build_json_response, build_list_response
 from teian.sync.schemas import PullQuery
-from teian.sync.serialization import build_json_response, build_list_response, fetch_json_rows
+from teian.sync.serialization import fetch_json_rows
 
 MAX_UUID = UUID(int=2**128 - 1)
 # A phone must download a page within the app's timeout, and one report can exceed 1 MB.

@@ -3,7 +3,7 @@ from time import sleep
 
 from fastapi import Request
 
-from teian.sync.serialization import LARGE_RESPONSE_BYTES, build_list_response
+from teian.sync.responses import LARGE_RESPONSE_BYTES, build_list_response
 from tests.concurrency import run_concurrently
 
 REQUEST = Request({"type": "http", "headers": []})
