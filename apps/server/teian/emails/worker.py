@@ -39,12 +39,12 @@ class EmailDispatcher:
         self.deliveries: dict[Future[None], Delivery] = {}
 
     def count_pending_jobs(self) -> int:
-        self.deliveries = {
-            future: delivery for future, delivery in self.deliveries.items() if not future.done()
-        }
         return sum(len(delivery.pending_job_ids) for delivery in self.deliveries.values())
 
     def dispatch_due_jobs(self) -> None:
+        self.deliveries = {
+            future: delivery for future, delivery in self.deliveries.items() if not future.done()
+        }
         # A job that waited for a thread would use up its lease.
         limit = MAX_CONCURRENT_JOBS - self.count_pending_jobs()
         with suppress_database_outage("claim email jobs"):
